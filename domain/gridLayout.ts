@@ -1,0 +1,81 @@
+import type { Size } from "@/domain/geometry"
+import { computeTileLayout, type TileLayout } from "@/domain/tileLayout"
+
+export const MIN_TILE_SIZE = 64
+
+/** Below this cell width the margins give way to the labels. */
+const MIN_CELL_WIDTH_FOR_FULL_MARGINS = 112
+/** Leaves the top of the next row visible, which shows that the grid scrolls. */
+const MAX_ROW_TO_VIEWPORT_RATIO = 0.86
+/** A page may flatten its tiles by this much to hold one more row. */
+const MIN_PAGED_ROW_RATIO = 0.8
+
+export type GridLayout = TileLayout & {
+  columnCount: number
+  /** Rows on one page. */
+  rowCount: number
+  /** Space between tiles. Each cell has half of it on every side. */
+  gap: number
+  /** Space between the outer tiles and the sides of the viewport. */
+  margin: number
+}
+
+type GridConstraints = {
+  viewport: Size
+  columnCount: number
+  fontScale: number
+  /** null for tiles without labels. */
+  labels: readonly string[] | null
+  isPaged: boolean
+}
+
+/** Returns one tile size for the whole grid: a square picture plus the label band, flattened to fit the viewport. */
+export function computeGridLayout({
+  viewport,
+  columnCount,
+  fontScale,
+  labels,
+  isPaged,
+}: GridConstraints): GridLayout {
+  const isNarrow =
+    viewport.width / columnCount < MIN_CELL_WIDTH_FOR_FULL_MARGINS
+  const gap = isNarrow ? 6 : 12
+  const margin = isNarrow ? 8 : 16
+  const tileWidth = Math.floor(
+    (viewport.width - 2 * margin + gap) / columnCount - gap,
+  )
+  // In a low viewport a scaled label would leave no room for the picture.
+  const labelScale =
+    viewport.height < 2 * MIN_TILE_SIZE * fontScale ? 1 : fontScale
+  const squareTile = computeTileLayout(tileWidth, labelScale, labels)
+
+  const fullRowHeight = squareTile.tileHeight + gap
+  const rowCount = Math.max(
+    1,
+    Math.floor(viewport.height / (fullRowHeight * MIN_PAGED_ROW_RATIO)),
+  )
+  const maxRowHeight = isPaged
+    ? viewport.height / rowCount
+    : viewport.height * MAX_ROW_TO_VIEWPORT_RATIO
+  const tileHeight = Math.max(
+    MIN_TILE_SIZE,
+    Math.floor(Math.min(fullRowHeight, maxRowHeight) - gap),
+  )
+
+  return { ...squareTile, tileHeight, columnCount, rowCount, gap, margin }
+}
+
+/** Returns the scroll offset nearest to `currentOffset` at which the row of `itemIndex` is fully visible. */
+export function getOffsetToRevealRow(
+  layout: GridLayout,
+  itemIndex: number,
+  currentOffset: number,
+  viewportHeight: number,
+): number {
+  const rowHeight = layout.tileHeight + layout.gap
+  const rowTop = Math.floor(itemIndex / layout.columnCount) * rowHeight
+  return Math.min(
+    rowTop,
+    Math.max(currentOffset, rowTop + rowHeight - viewportHeight),
+  )
+}
