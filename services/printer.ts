@@ -1,0 +1,3 @@
+export interface Printer {
+  printHtml(html: string): Promise<void>
+}

@@ -1,0 +1,7 @@
+import type { PlaybackOutcome } from "@/services/speech"
+
+export interface RecordingPlayer {
+  /** Stops the current recording and plays the one at `uri`. Never rejects. */
+  play(uri: string): Promise<PlaybackOutcome>
+  stop(): void
+}

@@ -1,0 +1,15 @@
+import { useStore } from "zustand"
+
+import { getCardsByIds } from "@/domain/cardIndex"
+import type { Card } from "@/domain/records"
+import { useAppContext } from "@/stores/appContext"
+import { useRecordsState } from "@/stores/recordsHooks"
+
+export function useSentenceCards(): readonly Card[] {
+  const cardIds = useStore(
+    useAppContext().sentenceStore,
+    (state) => state.cardIds,
+  )
+  const cards = useRecordsState(({ records }) => records.cards)
+  return getCardsByIds(cards, cardIds)
+}
