@@ -1,0 +1,22 @@
+import { Component, type ReactNode } from "react"
+
+type Props = {
+  children: ReactNode
+  /** `resetError` mounts `children` again. */
+  renderFallback(resetError: () => void): ReactNode
+}
+
+type State = { hasError: boolean }
+
+export default class ErrorBoundary extends Component<Props, State> {
+  state: State = { hasError: false }
+
+  static getDerivedStateFromError(): State {
+    return { hasError: true }
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children
+    return this.props.renderFallback(() => this.setState({ hasError: false }))
+  }
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react"
+import { ScrollView, StyleSheet } from "react-native"
+
+import { spacing } from "@/utils/theme"
+
+/** The scrolling content of an EditorScreen that has no text field. */
+export default function ScrollBody({
+  children,
+}: {
+  children: ReactNode
+}): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+})
