@@ -1,0 +1,15 @@
+import type { ReactNode } from "react"
+
+import type { EditScreenProps } from "@/app/routes"
+import EditorScreen from "@/components/EditorScreen"
+
+export default function AddSeveralScreen({
+  navigation,
+  route,
+}: EditScreenProps<"AddSeveral">): ReactNode {
+  return (
+    <EditorScreen title={route.name} onBack={navigation.goBack}>
+      {null}
+    </EditorScreen>
+  )
+}
