@@ -1,0 +1,5 @@
+import type { FileTransfer } from "@/services/fileTransfer"
+
+export function createBrowserFileTransfer(): FileTransfer {
+  return { async shareFile() {} }
+}

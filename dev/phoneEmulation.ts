@@ -1,0 +1,28 @@
+import { Dimensions } from "react-native"
+
+/** Simulates the system font size, which a browser always reports as 1. */
+export function overrideFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get
+  Dimensions.get = (dimension) =>
+    Object.assign(getDimensions(dimension), { fontScale })
+  Dimensions.addEventListener("change", ({ window }) =>
+    Object.assign(window, { fontScale }),
+  )
+}
+
+/**
+ * A browser turns a touch into a click on whatever is under the finger when it lifts. On a phone a
+ * touch belongs to the view that it began on, so it does nothing once another screen covers that view.
+ */
+export function preventClickThrough(): void {
+  document.addEventListener(
+    "touchend",
+    (event) => {
+      const isCovered =
+        event.target instanceof Element &&
+        !event.target.checkVisibility({ visibilityProperty: true })
+      if (isCovered && event.cancelable) event.preventDefault()
+    },
+    { passive: false },
+  )
+}

@@ -1,0 +1,28 @@
+import type { BrowserFile } from "@/dev/browserBoardStore"
+import { createLargeBoard } from "@/dev/largeBoard"
+import type { BoardRecords } from "@/domain/records"
+
+export type SeedBoard = {
+  records: BoardRecords
+  files: Map<string, BrowserFile>
+}
+
+const seedLoaders: Record<string, () => Promise<SeedBoard>> = {
+  sample: async () => (await import("@/dev/sampleBoard")).createSampleBoard(),
+  edgeCases: async () =>
+    (await import("@/dev/sampleBoard")).createEdgeCaseBoard(),
+  large: async () => createLargeBoard(),
+}
+
+/** Returns the board that the `board` parameter names, with the JSON of `settings` applied. */
+export async function loadSeedBoard(
+  query: URLSearchParams,
+): Promise<SeedBoard | null> {
+  const board = await seedLoaders[query.get("board") ?? ""]?.()
+  if (!board) return null
+  const settings = {
+    ...board.records.settings,
+    ...JSON.parse(query.get("settings") ?? "{}"),
+  }
+  return { ...board, records: { ...board.records, settings } }
+}

@@ -1,0 +1,7 @@
+export function createFakeImaging() {
+  return {
+    imagePicker: {},
+    imageProcessor: {},
+    temporaryFiles: { deleteFile() {}, deleteAllFiles() {} },
+  }
+}
