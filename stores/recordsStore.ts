@@ -18,6 +18,11 @@ export type BoardChange = (
   stageFile: StageFile,
 ) => BoardRecords | Promise<BoardRecords>
 
+export type CommitOptions = {
+  /** Keeps the files that the change drops in the trash, for Undo. */
+  isUndoable?: boolean
+}
+
 export type RecordsState = {
   records: BoardRecords
   loadStatus: LoadStatus
@@ -28,7 +33,10 @@ export type RecordsState = {
    * records and the staged files are stored. Resolves with null on success. An exception of
    * `change` other than StorageError rolls the transaction back and is rethrown.
    */
-  commitChange(change: BoardChange): Promise<WriteError | null>
+  commitChange(
+    change: BoardChange,
+    options?: CommitOptions,
+  ): Promise<WriteError | null>
   updateSettings(changes: Partial<Settings>): Promise<WriteError | null>
 }
 
