@@ -18,3 +18,10 @@ export interface ImageProcessor {
   /** Returns the whole image as a `data:` URI, or null when it is unreadable. */
   createDataUri(image: PickedImage, maxEdgePx: number): Promise<string | null>
 }
+
+const TRANSPARENT_MIME_TYPE = /^image\/(png|webp|gif|avif)$/i
+
+/** JPEG has no alpha channel, and Android encodes transparent pixels as black. */
+export function getOutputExtension({ mimeType }: PickedImage): "png" | "jpg" {
+  return TRANSPARENT_MIME_TYPE.test(mimeType ?? "") ? "png" : "jpg"
+}

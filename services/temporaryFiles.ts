@@ -2,6 +2,6 @@
 export interface TemporaryFiles {
   /** Never throws, also when the file is missing. */
   deleteFile(uri: string): void
-  /** Deletes every temporary file except `retainedUris`. Never throws. */
-  deleteAllFiles(retainedUris: readonly string[]): void
+  /** Also deletes the intermediate copies whose URIs the libraries do not report. Never throws. */
+  deleteAllFiles(): void
 }
