@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from "zustand"
 
 import { buildFileName, type FileSource } from "@/domain/files"
-import { listFileNames, type BoardRecords } from "@/domain/records"
+import type { BoardRecords } from "@/domain/records"
 import type { Settings } from "@/domain/settings"
+import { listUnreferencedFileNames } from "@/domain/unreferencedFiles"
 import {
   StorageError,
   type LoadStatus,
@@ -38,6 +39,8 @@ export type RecordsState = {
     options?: CommitOptions,
   ): Promise<WriteError | null>
   updateSettings(changes: Partial<Settings>): Promise<WriteError | null>
+  /** Saves the board as loaded, so that later launches no longer report the damage. */
+  dismissLoadStatus(): Promise<void>
 }
 
 export type RecordsStore = StoreApi<RecordsState>
@@ -51,19 +54,29 @@ export function createRecordsStore({
   return createStore<RecordsState>((set, get) => {
     async function runTransaction(
       change: BoardChange,
+      { isUndoable = true }: CommitOptions,
     ): Promise<WriteError | null> {
       const previousRecords = get().records
-      const fileVersions = new Map(get().fileVersions)
+      const stagedFileNames: string[] = []
       const stageFile: StageFile = async (ownerId, source) => {
         const fileName = buildFileName(ownerId, source)
         await boardStore.saveImage(fileName, source)
-        fileVersions.set(fileName, (fileVersions.get(fileName) ?? 0) + 1)
+        stagedFileNames.push(fileName)
         return fileName
       }
 
       let records: BoardRecords
       try {
         records = await change(previousRecords, stageFile)
+        const unreferencedFileNames = listUnreferencedFileNames(
+          records,
+          previousRecords,
+          stagedFileNames,
+        )
+        for (const fileName of unreferencedFileNames) {
+          if (isUndoable) boardStore.trashImage(fileName)
+          else boardStore.deleteImage(fileName)
+        }
         await boardStore.save(records)
       } catch (error) {
         boardStore.discardStagedImages()
@@ -71,17 +84,18 @@ export function createRecordsStore({
         throw error
       }
 
+      const fileVersions = new Map(get().fileVersions)
+      for (const fileName of stagedFileNames)
+        fileVersions.set(fileName, (fileVersions.get(fileName) ?? 0) + 1)
       set({ records, fileVersions })
-      const referencedFileNames = listFileNames(records)
-      for (const fileName of listFileNames(previousRecords)) {
-        if (!referencedFileNames.has(fileName))
-          await boardStore.deleteImage(fileName)
-      }
       return null
     }
 
-    function commitChange(change: BoardChange): Promise<WriteError | null> {
-      const transaction = writeQueue.then(() => runTransaction(change))
+    function commitChange(
+      change: BoardChange,
+      options: CommitOptions = {},
+    ): Promise<WriteError | null> {
+      const transaction = writeQueue.then(() => runTransaction(change, options))
       writeQueue = transaction.catch(() => {})
       return transaction
     }
@@ -96,6 +110,10 @@ export function createRecordsStore({
           ...records,
           settings: { ...records.settings, ...changes },
         })),
+      async dismissLoadStatus() {
+        set({ loadStatus: "ok" })
+        await commitChange((records) => records)
+      },
     }
   })
 }

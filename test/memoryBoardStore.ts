@@ -1,3 +1,4 @@
+import { createFileTable } from "@/dev/fileTable"
 import { getFileExtension, type FileSource } from "@/domain/files"
 import {
   EMPTY_RECORDS,
@@ -13,7 +14,8 @@ import {
 export type MemoryBoardStore = BoardStore & {
   records: BoardRecords
   files: Map<string, FileSource>
-  trashedFiles: Map<string, FileSource>
+  trashedFiles: Map<string, FileSource | undefined>
+  /** "newerVersion" makes every write reject with "readOnly". */
   loadStatus: LoadStatus
   /** Makes every write reject with "storageFull". */
   isFull: boolean
@@ -29,43 +31,37 @@ export function createMemoryBoardStore(
   records: BoardRecords = EMPTY_RECORDS,
 ): MemoryBoardStore {
   const files = new Map<string, FileSource>()
-  const stagedFiles = new Map<string, FileSource>()
-  const trashedFiles = new Map<string, FileSource>()
   for (const fileName of listFileNames(records)) {
     files.set(fileName, {
       extension: getFileExtension(fileName),
       bytes: new TextEncoder().encode(fileName),
     })
   }
+  const fileTable = createFileTable(files)
+
+  function assertWritable() {
+    if (store.loadStatus === "newerVersion") throw new StorageError("readOnly")
+    if (store.isFull) throw new StorageError("storageFull")
+  }
 
   const store: MemoryBoardStore = {
+    ...fileTable.storeMethods,
     records,
     files,
-    trashedFiles,
+    trashedFiles: fileTable.trashedFiles,
     loadStatus: "ok",
     isFull: false,
     load: () => ({ records: store.records, status: store.loadStatus }),
     async save(nextRecords) {
-      if (store.isFull) throw new StorageError("storageFull")
+      assertWritable()
       store.records = nextRecords
-      stagedFiles.forEach((source, fileName) => files.set(fileName, source))
-      stagedFiles.clear()
+      store.loadStatus = "ok"
+      fileTable.commitFiles()
     },
     async saveImage(fileName, source) {
-      if (store.isFull) throw new StorageError("storageFull")
-      stagedFiles.set(fileName, source)
+      assertWritable()
+      fileTable.stagedFiles.set(fileName, source)
     },
-    async restoreImage(fileName) {
-      const source = trashedFiles.get(fileName)
-      if (source) stagedFiles.set(fileName, source)
-    },
-    discardStagedImages: () => stagedFiles.clear(),
-    async deleteImage(fileName) {
-      const source = files.get(fileName)
-      if (source) trashedFiles.set(fileName, source)
-      files.delete(fileName)
-    },
-    emptyTrash: () => trashedFiles.clear(),
     resolveImageUri: (fileName, version = 0) =>
       `memory://${fileName}?v=${version}`,
     async readImage(fileName) {
