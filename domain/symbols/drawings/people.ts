@@ -1,0 +1,177 @@
+import {
+  drawBust,
+  drawFist,
+  drawFlatHand,
+  drawHead,
+  drawOfferingHand,
+  drawPointingHand,
+  drawSpreadHand,
+} from "@/domain/symbols/drawings/bodyParts"
+import {
+  drawArrowhead,
+  drawBall,
+  drawWaterGlass,
+} from "@/domain/symbols/drawings/objectParts"
+import {
+  BLUE,
+  BROWN,
+  DARK_BLUE,
+  DARK_GRAY,
+  DARK_PURPLE,
+  GRAY,
+  GREEN,
+  LIGHT_ORANGE,
+  ORANGE,
+  RED,
+  WHITE,
+  type SkinColors,
+} from "@/domain/symbols/drawings/palette"
+import {
+  drawCircle,
+  drawLine,
+  drawPath,
+  drawRectangle,
+  drawRoundedPath,
+} from "@/domain/symbols/drawings/shapes"
+
+/** Each drawing returns its shapes from back to front. */
+export const PEOPLE_DRAWINGS: Record<string, (skin: SkinColors) => string[]> = {
+  i: (skin) => [
+    drawBust(skin, { x: 18, y: 30 }, BLUE),
+    drawLine("M12.5 19.5Q6 20 4.5 25q-.5 2.8 3.5 2.5", 4.2, DARK_BLUE),
+    drawPointingHand(skin, { x: 8.8, y: 27, scale: 1.15, rotation: -14 }),
+  ],
+  you: (skin) => [
+    drawBust(skin, { x: 6.5, y: 30, scale: 0.62 }, GRAY),
+    drawBust(skin, { x: 24, y: 30, scale: 0.85 }, ORANGE),
+    drawLine("M5 25.5h3.5", 3.4, DARK_GRAY),
+    drawPointingHand(skin, { x: 9, y: 25.3, scale: 1.05 }),
+  ],
+  mine: (skin) => [
+    drawBust(skin, { x: 16, y: 30 }, BLUE),
+    drawLine(
+      "M10.5 19.5Q5 21 5 25.5q.3 2.5 3.5 2.3M21.5 19.5Q27 21 27 25.5q-.3 2.5-3.5 2.3",
+      4,
+      DARK_BLUE,
+    ),
+    drawBall(16, 23.8, 5.8),
+    drawFlatHand(skin, { x: 9, y: 27.8, scale: 0.8, rotation: -18 }),
+    drawFlatHand(skin, {
+      x: 23,
+      y: 27.8,
+      scale: 0.8,
+      rotation: 18,
+      isMirrored: true,
+    }),
+  ],
+  want: (skin) => [
+    drawLine("M11 22l6.5-4.5", 3.6, DARK_BLUE),
+    drawBust(skin, { x: 8.5, y: 30, scale: 0.85 }, BLUE),
+    drawSpreadHand(skin, { x: 17.8, y: 17.2, scale: 0.8, rotation: -50 }),
+    drawLine("M8 24.5q8 3.5 15-3", 3.6, DARK_BLUE),
+    drawSpreadHand(skin, { x: 23.4, y: 21, scale: 0.85, rotation: -58 }),
+    drawBall(25.8, 6.8, 4.6),
+  ],
+  give: (skin) => [
+    drawOfferingHand(skin, { x: 6.5, y: 24.5, scale: 1.1 }, BLUE),
+    drawBall(15, 15.4, 5.3),
+    drawLine("M13 6.5q6-3.8 12 .5", 2.4, DARK_PURPLE),
+    drawArrowhead({ x: 25.3, y: 7.2, rotation: 38, scale: 1.15 }, DARK_PURPLE),
+  ],
+  help: (skin) => [
+    drawOfferingHand(skin, { x: 6.5, y: 25, scale: 1.1 }, BLUE),
+    drawLine("M19 12q-2-3-1.6-8", 3.8, skin.base),
+    drawFist(skin, { x: 23, y: 14.4, scale: 2.3, isMirrored: true }),
+    drawRectangle(23, 10.2, 5, 8.4, 1.1, ORANGE),
+  ],
+  finished: (skin) => [
+    drawBust(skin, { x: 16, y: 30, scale: 0.85 }, BLUE),
+    drawLine("M11 21.8L7.5 26.5L6 21.5M21 21.8l3.5 4.7l1.5-5", 3.4, DARK_BLUE),
+    drawSpreadHand(skin, {
+      x: 5.8,
+      y: 20.5,
+      scale: 0.85,
+      rotation: 78,
+      isMirrored: true,
+    }),
+    drawSpreadHand(skin, { x: 26.2, y: 20.5, scale: 0.85, rotation: -78 }),
+    drawCircle(26, 6, 4.5, GREEN),
+    drawLine("M23.9 6.1l1.5 1.5l2.7-3", 1.3, WHITE),
+  ],
+  stop: (skin) => [
+    drawRoundedPath(
+      "M10.6 3h10.8L29 10.6v10.8L21.4 29H10.6L3 21.4V10.6z",
+      1,
+      RED,
+    ),
+    drawFlatHand(
+      { ...skin, base: WHITE, crease: RED },
+      { x: 17, y: 24.3, scale: 2.2, rotation: -90 },
+    ),
+  ],
+  wait: (skin) => [
+    drawCircle(21, 11, 9, BLUE),
+    drawCircle(21, 11, 7, WHITE),
+    drawLine("M21 6.2V11l3.2 2", 1.4, DARK_PURPLE),
+    drawFlatHand(skin, { x: 10.5, y: 27, scale: 2.05, rotation: -90 }),
+    drawRectangle(6.5, 26.4, 8, 3.6, 1, ORANGE),
+  ],
+  eat: (skin) => [
+    drawHead(skin, { x: 13, y: 15.5, scale: 1.7 }, "openMouth"),
+    drawLine("M18 24.3l11 2.7", 1.5, GRAY),
+    drawCircle(16.6, 23.2, 1.9, GREEN),
+    drawRoundedPath("M13.5 23l6.3 1.4q-1 2.2-3.7 1.6t-2.6-3", 0.3, GRAY),
+    drawFist(skin, { x: 25, y: 29.6, scale: 1.15, rotation: -76 }),
+  ],
+  drink: (skin) => [
+    drawHead(skin, { x: 12, y: 14.5, scale: 1.6 }),
+    drawWaterGlass({ x: 24.5, y: 24, scale: 0.46 }),
+    drawLine("M12.6 20.8l9-5.4q1.2-.5 1.5.8l1 9", 1.2, RED),
+  ],
+  play: (skin) => [
+    drawLine("M11 21l-2 4l-3.5 3M12.5 21l4 2.5l2.5 3", 3, DARK_PURPLE),
+    drawLine("M9.5 14.5L4.5 13M14 14.5l5-2.5", 2.6, DARK_BLUE),
+    drawCircle(3.2, 12.5, 1.6, skin.base),
+    drawCircle(20.3, 11.3, 1.6, skin.base),
+    drawRectangle(8.2, 12.8, 7.2, 9, 2, BLUE),
+    drawHead(skin, { x: 11.8, y: 7.8, scale: 0.78 }, "openMouth"),
+    drawBall(25.7, 22.5, 4.6),
+  ],
+  sit: (skin) => [
+    drawLine("M8 12.5V29M8 23.5h9.5V29", 2, BROWN),
+    drawLine("M12.5 20.6h8.8V27.5", 3.8, DARK_PURPLE),
+    drawLine("M20.7 28.8h4", 2.4, RED),
+    drawRectangle(9.4, 12.3, 7, 8.5, 2.4, BLUE),
+    drawLine("M13 15l2 3h3", 2.4, DARK_BLUE),
+    drawCircle(19.3, 17.8, 1.5, skin.base),
+    drawHead(skin, { x: 13.2, y: 7.6, scale: 0.75 }),
+  ],
+  "thank-you": (skin) => [
+    drawBust(skin, { x: 13, y: 30 }, BLUE),
+    drawLine("M7.5 20L4.5 27.5l4.5-3", 4, DARK_BLUE),
+    drawFlatHand(skin, { x: 9.7, y: 23.5, scale: 0.95, rotation: -62 }),
+    drawPath("M26 19c-7-4.5-5-10 0-7.3c5-2.7 7 2.8 0 7.3", RED),
+  ],
+  sorry: (skin) => [
+    drawBust(skin, { x: 17, y: 30 }, BLUE, "sad"),
+    drawLine("M11.5 19.5Q6 21 5.5 26q.5 2.8 7 0", 4.2, DARK_BLUE),
+    drawFist(skin, { x: 13.5, y: 25.6, scale: 1.05, rotation: -20 }),
+    drawLine("M19.5 20.5a4.7 4.7 0 0 1 1.3 6.7", 1, WHITE),
+    drawArrowhead({ x: 20.8, y: 27.2, scale: 0.5, rotation: 135 }, WHITE),
+  ],
+  friend: (skin) => [
+    drawBust(skin, { x: 9, y: 29, scale: 0.9 }, BLUE),
+    drawBust(skin, { x: 23, y: 29, scale: 0.9 }, ORANGE),
+    drawLine("M7 23q3 4 7 2.5", 3.4, DARK_BLUE),
+    drawLine("M25 23q-3 4-7 2.5", 3.4, LIGHT_ORANGE),
+    drawFist(skin, { x: 13.7, y: 25, scale: 0.92 }),
+  ],
+  family: (skin) => [
+    drawRectangle(2.2, 24, 13.6, 6, 0, BLUE),
+    drawRectangle(16.2, 24, 13.6, 6, 0, ORANGE),
+    drawBust(skin, { x: 9, y: 26, scale: 0.85 }, BLUE),
+    drawBust(skin, { x: 23, y: 26, scale: 0.85 }, ORANGE),
+    drawPath("M10.5 30v-1a4 4 0 0 1 4-4h3a4 4 0 0 1 4 4v1z", GREEN),
+    drawHead(skin, { x: 16, y: 20.7, scale: 0.75 }),
+  ],
+}
