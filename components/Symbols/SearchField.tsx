@@ -1,0 +1,44 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+
+import Button from "@/components/Button"
+import Icon from "@/components/Icon"
+import TextInput from "@/components/TextInput"
+
+type Props = { query: string; onChange(query: string): void }
+
+const MAX_QUERY_LENGTH = 60
+
+export default function SearchField({ query, onChange }: Props): ReactNode {
+  const { t } = useTranslation()
+
+  return (
+    <View style={styles.field}>
+      <TextInput
+        label={t("symbols.search")}
+        placeholder={t("symbols.search")}
+        value={query}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        leading={<Icon name="search" />}
+        trailing={
+          query !== "" && (
+            <Button
+              isIconOnly
+              variant="plain"
+              icon="x"
+              label={t("symbols.clearSearch")}
+              onPress={() => onChange("")}
+            />
+          )
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 } })

@@ -1,0 +1,96 @@
+import { useDeferredValue, useState, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+
+import Button from "@/components/Button"
+import EmptyState from "@/components/EmptyState"
+import GroupChips from "@/components/Symbols/GroupChips"
+import SearchField from "@/components/Symbols/SearchField"
+import SkinToneControl from "@/components/Symbols/SkinToneControl"
+import SymbolGrid from "@/components/Symbols/SymbolGrid"
+import { useContentSize } from "@/components/useContentSize"
+import type { SymbolGroup } from "@/domain/symbols/groups"
+import type { SymbolSet } from "@/domain/symbols/symbolSet"
+import { normalizeText } from "@/domain/text"
+import { spacing } from "@/utils/theme"
+import { useAnnouncement } from "@/utils/useAnnouncement"
+
+type Props = { symbolSet: SymbolSet; onSelect(svgText: string): void }
+
+/** Below this height the search field and the groups share one row. */
+const MIN_HEIGHT_FOR_STACKED_CONTROLS = 440
+
+export default function SymbolBrowser({
+  symbolSet,
+  onSelect,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const { width, height } = useContentSize()
+  const [group, setGroup] = useState<SymbolGroup>("core")
+  const [typedQuery, setTypedQuery] = useState("")
+  const query = useDeferredValue(normalizeText(typedQuery))
+
+  const isSearching = query !== ""
+  const symbols = isSearching
+    ? symbolSet.findSymbols(query)
+    : symbolSet.listGroupSymbols(group)
+  const isSingleRow = width > height && height < MIN_HEIGHT_FOR_STACKED_CONTROLS
+  useAnnouncement(
+    isSearching ? t("symbols.resultCount", { count: symbols.length }) : null,
+  )
+
+  function selectGroup(nextGroup: SymbolGroup): void {
+    setGroup(nextGroup)
+    setTypedQuery("")
+  }
+
+  return (
+    <>
+      <View style={isSingleRow && styles.singleRow}>
+        <View style={[styles.searchRow, isSingleRow && styles.narrowSearchRow]}>
+          <SearchField query={typedQuery} onChange={setTypedQuery} />
+          <SkinToneControl symbolSet={symbolSet} />
+        </View>
+        <GroupChips
+          selectedGroup={isSearching ? null : group}
+          onSelect={selectGroup}
+        />
+      </View>
+      {symbols.length > 0 ? (
+        <SymbolGrid
+          // A new list starts at the top.
+          key={`${group}/${query}`}
+          symbolSet={symbolSet}
+          symbols={symbols}
+          hasCaptions={!isSearching && group === "core"}
+          onSelect={onSelect}
+        />
+      ) : (
+        <EmptyState
+          icon="search"
+          title={t("symbols.noResults", { query })}
+          message={t("symbols.noResultsAdvice")}
+        >
+          <Button
+            variant="tonal"
+            icon="grid"
+            label={t("symbols.browse")}
+            onPress={() => setTypedQuery("")}
+          />
+        </EmptyState>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  singleRow: { flexDirection: "row", alignItems: "center" },
+  searchRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  narrowSearchRow: { width: "45%", paddingRight: spacing.xs },
+})
