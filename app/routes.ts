@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { CardBatchDraft, CardDraft, CategoryDraft } from "@/domain/drafts"
+
 export type RootRoutes = {
   Home: undefined
   Board: { categoryId: string }
@@ -11,9 +13,9 @@ export type RootRoutes = {
 export type EditRoutes = {
   EditCategories: undefined
   EditCards: { categoryId: string }
-  CategoryForm: { categoryId?: string }
-  CardForm: { categoryId: string; cardId?: string }
-  AddSeveral: { categoryId: string }
+  CategoryForm: { categoryId?: string; restoredDraft?: CategoryDraft }
+  CardForm: { categoryId: string; cardId?: string; restoredDraft?: CardDraft }
+  AddSeveral: { categoryId: string; restoredDraft?: CardBatchDraft }
   Settings: undefined
   AccessSettings: undefined
   Backup: undefined

@@ -1,0 +1,75 @@
+import { useRef, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller"
+
+import { ErrorScrollContext } from "@/components/Form/ErrorAnchor"
+import type { FormState } from "@/components/Form/useForm"
+import { spacing } from "@/utils/theme"
+
+type Props = { form: FormState; children: ReactNode }
+
+/** From the caret to the keyboard: the rest of the field and the symbol suggestions below it. */
+const KEYBOARD_CLEARANCE = 112
+
+/** The scrolling content of a form. It keeps the focused field, or the first error of a failure, in view. */
+export default function FormBody({
+  form: { status, failureCount },
+  children,
+}: Props): ReactNode {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const contentRef = useRef<View>(null)
+  const viewportHeightRef = useRef(0)
+  const handledFailureCountRef = useRef(failureCount)
+
+  function scrollToError(errorView: View): void {
+    const isHandled = handledFailureCountRef.current === failureCount
+    if (isHandled || contentRef.current === null) return
+    handledFailureCountRef.current = failureCount
+    errorView.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      // Centred, so that the field above the error is visible too.
+      const margin = Math.max(0, (viewportHeightRef.current - height) / 2)
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, y - margin),
+        animated: false,
+      })
+    })
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      disableScrollOnKeyboardHide
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+      onLayout={({ nativeEvent }) => {
+        viewportHeightRef.current = nativeEvent.layout.height
+      }}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, status !== "editing" && styles.locked]}
+      >
+        <ErrorScrollContext value={{ failureCount, scrollToError }}>
+          {children}
+        </ErrorScrollContext>
+      </View>
+    </KeyboardAwareScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  locked: { pointerEvents: "none" },
+})
