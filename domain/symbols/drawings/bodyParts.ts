@@ -1,6 +1,7 @@
 import {
   BLACK,
   DARK_BROWN,
+  DARK_PURPLE,
   WHITE,
   type SkinColors,
 } from "@/domain/symbols/drawings/palette"
@@ -43,7 +44,7 @@ export function drawHead(
       : "M-3.2-1.7q.8-.6 1.8-.4M3.2-1.7q-.8-.6-1.8-.4"
   return drawGroup(placement, [
     drawPath(
-      "M-5.6 0C-6.8-2-6.6-5-4.6-5.8C-4.2-7.4-1.8-8.2 0-7.3C2-8.3 4.4-7.4 4.8-5.8C6.6-5 6.8-2 5.6 0z",
+      "M-5 3.6C-7.4 3.4-7.4 1-6.8-.8C-7.4-3-6.6-5.2-4.6-5.8C-4.2-7.4-1.8-8.2 0-7.3C2-8.3 4.4-7.4 4.8-5.8C6.6-5.2 7.4-3 6.8-.8C7.4 1 7.4 3.4 5 3.6z",
       skin.hair,
     ),
     drawRectangle(-6.4, -0.7, 12.8, 2.7, 1.35, skin.shadow),
@@ -59,6 +60,16 @@ export function drawHead(
   ])
 }
 
+/** Lies behind a head that has the same placement. */
+export function drawLongHair(skin: SkinColors, placement: Placement): string {
+  return drawGroup(placement, [
+    drawPath(
+      "M-7-1a7 7 0 0 1 14 0l.8 8q.2 2.5-2.3 2.5h-11Q-8 9.5-7.8 7z",
+      skin.hair,
+    ),
+  ])
+}
+
 /** A head and a torso without arms: 16 by 28 units, with its origin at the bottom centre. */
 export function drawBust(
   skin: SkinColors,
@@ -70,6 +81,22 @@ export function drawBust(
     drawPath("M-8 0v-8a5 5 0 0 1 5-5h6a5 5 0 0 1 5 5v8z", shirtColor),
     drawRectangle(-2.2, -16, 4.4, 4.8, 2.2, skin.crease),
     drawHead(skin, { x: 0, y: -20.2 }, expression),
+  ])
+}
+
+/** A standing figure that holds out a hand at x = 7, with its origin between the feet. */
+export function drawCompanion(
+  skin: SkinColors,
+  placement: Placement,
+  shirtColor: string,
+): string {
+  return drawGroup(placement, [
+    drawLine("M-1.7-9v7.5M1.7-9v7.5", 3, DARK_PURPLE),
+    drawLine("M-2.5-15.3l-2.7 4M2.5-15.3l3.2 3.6", 2.5, shirtColor),
+    drawCircle(-5.7, -9.9, 1.5, skin.base),
+    drawCircle(6.7, -10.5, 1.7, skin.base),
+    drawRectangle(-3.4, -16.9, 6.8, 8.7, 1.5, shirtColor),
+    drawHead(skin, { x: 0, y: -22, scale: 0.8 }),
   ])
 }
 

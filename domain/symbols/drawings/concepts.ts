@@ -52,14 +52,13 @@ export const CONCEPT_DRAWINGS: Record<string, string[]> = {
     ),
   ],
   again: [
-    drawLine("M26.2 20.5A11 11 0 1 1 23 8.2", 4.2, BLUE),
-    drawArrowhead({ x: 23.3, y: 8.3, scale: 1.85, rotation: 45 }, BLUE),
-    drawBall(15.8, 16.6, 4.5),
+    drawLine("M26.2 20.5A11 11 0 1 1 23 8.2", 4.6, BLUE),
+    drawArrowhead({ x: 22.8, y: 8.2, scale: 2.1, rotation: 48 }, BLUE),
   ],
   in: [
-    drawOpenBox({ x: 16, y: 30, scale: 1.15 }, drawBall(0, -10, 4.2)),
-    drawLine("M16 3v5", 2.6, DARK_PURPLE),
-    drawArrowhead({ x: 16, y: 7.7, scale: 1.2, rotation: 90 }, DARK_PURPLE),
+    drawOpenBox({ x: 16, y: 30, scale: 1.1 }, drawBall(0, -11, 4)),
+    drawLine("M16 2.5v4", 2.6, DARK_PURPLE),
+    drawArrowhead({ x: 16, y: 6.8, scale: 1.2, rotation: 90 }, DARK_PURPLE),
   ],
   out: [
     drawOpenBox(
@@ -82,7 +81,7 @@ export const CONCEPT_DRAWINGS: Record<string, string[]> = {
     drawBall(25.5, 25.5, 4.5),
   ],
   under: [drawTable(8, 28), drawBall(16, 24.5, 5.5)],
-  table: [drawTable(10, 28)],
+  table: [drawGroup({ x: 0, y: -4 }, [drawTable(12, 28)])],
   "turn-on": [
     drawBulb(YELLOW, AMBER),
     drawLine(

@@ -26,6 +26,13 @@ export function drawBall(x: number, y: number, radius: number): string {
   ])
 }
 
+/** Has its origin at the bottom tip. */
+export function drawHeart(placement: Placement): string {
+  return drawGroup(placement, [
+    drawPath("M0 0c-7-4.5-5-10 0-7.3c5-2.7 7 2.8 0 7.3", RED),
+  ])
+}
+
 /** Points towards positive x, with its origin where the shaft ends. */
 export function drawArrowhead(placement: Placement, color: string): string {
   return drawGroup(placement, [
@@ -77,7 +84,8 @@ export function drawBulb(color: string, filamentColor: string): string {
 /** 20 by 28 units, with its origin at the centre. */
 export function drawWaterGlass(placement: Placement): string {
   return drawGroup(placement, [
-    drawRoundedPath("M-9.5-13h19L7 13H-7z", 1, PALE_BLUE),
+    drawRoundedPath("M-9.5-13h19L7 13H-7z", 1.2, LIGHT_BLUE),
+    drawRoundedPath("M-9.5-13h19L7 13H-7z", 0.5, PALE_BLUE),
     drawRoundedPath("M-7.2-5.5q3.6-1.8 7.2 0t7.2 0L5.6 10.4H-5.6z", 0.7, BLUE),
     drawLine("M4.4-1.5l-.9 9", 1.3, WHITE),
     drawCircle(-3, 0, 1.1, LIGHT_BLUE),
