@@ -17,7 +17,7 @@ export type SymbolEntry = {
   unicodeName: string
   /** Unicode's keywords, which are associations and not meanings. */
   keywords: string[]
-  /** The symbol's index in the alias table, where unlisted symbols come last. The lower rank wins a tie. */
+  /** The symbol's index in the alias table, or UNLISTED_RANK. The lower rank wins a tie. */
   rank: number
 }
 
@@ -42,7 +42,9 @@ export type CatalogSources = {
   aliasTable: AliasTable
 }
 
-export function parseCommaList(text: string): string[] {
+export const UNLISTED_RANK = Number.MAX_SAFE_INTEGER
+
+function parseCommaList(text: string): string[] {
   return text
     .split(",")
     .map((item) => item.trim())
@@ -84,7 +86,7 @@ export function buildCatalog({
       names,
       unicodeName: emoji?.label ?? "",
       keywords: emoji?.tags ?? [],
-      rank: ranks.get(id) ?? ranks.size,
+      rank: ranks.get(id) ?? UNLISTED_RANK,
     }
   }
 

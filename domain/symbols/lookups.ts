@@ -1,11 +1,18 @@
 import type { Query, SearchOptions } from "minisearch"
 
-import type { SymbolEntry } from "@/domain/symbols/catalog"
+import { UNLISTED_RANK, type SymbolEntry } from "@/domain/symbols/catalog"
+import { hasReliableKeywords } from "@/domain/symbols/keywordReliability"
 import { getSearchKey } from "@/domain/symbols/searchText"
 import type { SymbolIndex } from "@/domain/symbols/symbolIndex"
-import { listPhraseForms, listWordForms } from "@/domain/symbols/wordForms"
+import {
+  isHeadFinal,
+  listPhraseForms,
+  listWordForms,
+} from "@/domain/symbols/wordForms"
 
 const MIN_PREFIX_LENGTH = 2
+const MIN_UNLISTED_PREFIX_LENGTH = 4
+const MAX_SYMBOLS_PER_SYNONYM = 6
 const MIN_TYPO_WORD_LENGTH = 6
 const MIN_COMPOUND_PART_LENGTH = 4
 const MAX_INFLECTED_WORD_COUNT = 3
@@ -37,7 +44,10 @@ export function findByName(index: SymbolIndex, words: string[]): SymbolEntry[] {
   return sortByRank(symbols ?? [])
 }
 
-/** Returns the symbols with a name that starts with `prefix`. A symbol's first name counts for more than its others. */
+/**
+ * Returns the symbols with a name that starts with `prefix`, those whose first name does first.
+ * A short prefix completes only to the everyday symbols of the alias table.
+ */
 export function findByPrefix(
   index: SymbolIndex,
   prefix: string,
@@ -45,6 +55,9 @@ export function findByPrefix(
   if (prefix.length < MIN_PREFIX_LENGTH) return []
   const symbols = sortByRank(
     queryTextIndex(index, prefix, { fields: ["names"], prefix: true }),
+  ).filter(
+    ({ rank }) =>
+      rank !== UNLISTED_RANK || prefix.length >= MIN_UNLISTED_PREFIX_LENGTH,
   )
   const firstNameMatches = symbols.filter(({ names }) =>
     getSearchKey(names[0] ?? "").startsWith(prefix),
@@ -52,47 +65,82 @@ export function findByPrefix(
   return [...new Set([...firstNameMatches, ...symbols])]
 }
 
-/** Returns the symbols that have a form of `word` in their Unicode name or among their keywords. */
-export function findByKeyword(index: SymbolIndex, word: string): SymbolEntry[] {
-  const options = { fields: ["nameWords", "keywords"], boost: { nameWords: 3 } }
+function findByWordForm(
+  index: SymbolIndex,
+  word: string,
+  field: "nameWords" | "keywords",
+): SymbolEntry[] {
   return (
     listWordForms(word, index.language)
-      .map((form) => queryTextIndex(index, form, options))
+      .map((form) =>
+        queryTextIndex(index, form, { fields: [field] }).filter(
+          hasReliableKeywords,
+        ),
+      )
       .find((symbols) => symbols.length > 0) ?? []
   )
 }
 
-/** Returns the symbols with a name that is one edit from `word` and starts with the same letters. */
+/**
+ * Returns the symbols that have a form of `word` in their Unicode name, then those that have it
+ * as a keyword. A keyword that many symbols share is a theme and not a synonym, so only faces
+ * match it.
+ */
+export function findByKeyword(index: SymbolIndex, word: string): SymbolEntry[] {
+  if (index.stopWords.has(word)) return []
+  const keywordMatches = findByWordForm(index, word, "keywords")
+  const isSynonym = keywordMatches.length <= MAX_SYMBOLS_PER_SYNONYM
+  return [
+    ...findByWordForm(index, word, "nameWords"),
+    ...keywordMatches.filter(({ group }) => isSynonym && group !== "feelings"),
+    ...keywordMatches.filter(({ group }) => group === "feelings"),
+  ]
+}
+
+/**
+ * Returns the symbols with a name from which `word` differs by one missing or extra letter.
+ * A replaced letter does not count, because it usually gives another word: "pocket" and "rocket".
+ */
 export function findByMisspelling(
   index: SymbolIndex,
   word: string,
 ): SymbolEntry[] {
   if (word.length < MIN_TYPO_WORD_LENGTH) return []
-  const prefix = word.slice(0, MIN_PREFIX_LENGTH)
+  const isMisspelled = (name: string): boolean =>
+    name.length !== word.length && name[0] === word[0]
   return sortByRank(
     queryTextIndex(index, word, {
       fields: ["names"],
       fuzzy: 1,
-      filter: ({ terms }) => terms.some((term) => term.startsWith(prefix)),
+      filter: ({ terms }) => terms.some(isMisspelled),
     }),
   )
 }
 
-/** Returns the symbols named by the last part of a German compound: "saft" in "kirschsaft". */
+/** Returns the symbols named by the second of two known words that form `word`: "fish" in "goldfish". */
 export function findByCompoundHead(
   index: SymbolIndex,
   word: string,
 ): SymbolEntry[] {
-  if (index.language !== "de") return []
+  if (!isHeadFinal(index.language)) return []
+  const maxSplitIndex = word.length - MIN_COMPOUND_PART_LENGTH
   for (
-    let start = MIN_COMPOUND_PART_LENGTH;
-    start <= word.length - MIN_COMPOUND_PART_LENGTH;
-    start++
+    let splitIndex = MIN_COMPOUND_PART_LENGTH;
+    splitIndex <= maxSplitIndex;
+    splitIndex++
   ) {
-    const symbols = findByName(index, [word.slice(start)])
-    if (symbols.length > 0) return symbols
+    const symbols = findByName(index, [word.slice(splitIndex)])
+    if (symbols.length > 0 && isKnownWord(index, word.slice(0, splitIndex)))
+      return symbols
   }
   return []
+}
+
+function isKnownWord(index: SymbolIndex, word: string): boolean {
+  return (
+    index.textIndex.search({ queries: listWordForms(word, index.language) })
+      .length > 0
+  )
 }
 
 /** Returns the symbols in which each of `words` starts a name, a word of the Unicode name or a keyword. */

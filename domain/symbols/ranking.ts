@@ -1,10 +1,10 @@
-import type { Language } from "@/domain/languages"
 import type { SymbolEntry } from "@/domain/symbols/catalog"
 import { parseIdList } from "@/domain/symbols/idList"
 import { findByAnyText, findByKeyword } from "@/domain/symbols/lookups"
 import { matchPhrase, type PhraseMatch } from "@/domain/symbols/phrase"
 import { getSearchKey, splitWords } from "@/domain/symbols/searchText"
 import type { SymbolIndex } from "@/domain/symbols/symbolIndex"
+import { isHeadFinal } from "@/domain/symbols/wordForms"
 import { normalizeText } from "@/domain/text"
 
 const MAX_QUERY_WORD_COUNT = 12
@@ -27,7 +27,7 @@ export const SYMBOL_IDS_BY_ROLE: Partial<Record<WordRole, string[]>> = {
   negation: parseIdList("not cross-mark thumbs-down"),
   action: parseIdList(`
     eat drink play sit eyes ear speaking-head open close turn-on turn-off soap
-    more finished again wait red-heart waving-hand thank-you
+    face-with-head-bandage more finished again wait red-heart waving-hand thank-you
   `),
   modifier: parseIdList(`
     go give in out on off under up-arrow down-arrow big little same different hot-face cold-face
@@ -40,9 +40,6 @@ export const SYMBOL_IDS_BY_ROLE: Partial<Record<WordRole, string[]>> = {
     "i you mine busts-in-silhouette backhand-index-pointing-down",
   ),
 }
-
-/** The languages in which the main noun follows its qualifiers: "apple juice", but "zumo de manzana". */
-const HEAD_FINAL_LANGUAGES: Language[] = ["en", "de"]
 
 function getRoleIndex({ symbols, isName }: PhraseMatch): number {
   const listedRole = WORD_ROLES.find((role) =>
@@ -63,13 +60,16 @@ function preferTypedAccents(
   return [...symbols.filter(({ names }) => names.some(isTyped)), ...symbols]
 }
 
-/** Returns keyword matches from the group of the best symbol: other fruit for "apple", no facepalm for "again". */
+/** Returns keyword matches from the group of the best symbol: a pie for "apple", no facepalm for "again". */
 function findAlternatives(
   index: SymbolIndex,
   { words, symbols }: PhraseMatch,
 ): SymbolEntry[] {
+  const bestGroup = symbols[0]?.group
+  // Faces share keywords across opposite moods: "pain" is on a smiling face.
+  if (bestGroup === "feelings") return []
   return findByKeyword(index, words.join(" ")).filter(
-    ({ group }) => group === symbols[0]?.group,
+    ({ group }) => group === bestGroup,
   )
 }
 
@@ -84,7 +84,7 @@ export function suggestSymbols(
 ): SymbolEntry[] {
   const words = splitQuery(query)
   const matches = matchPhrase(index, words)
-  if (HEAD_FINAL_LANGUAGES.includes(index.language)) matches.reverse()
+  if (isHeadFinal(index.language)) matches.reverse()
   matches.sort((a, b) => getRoleIndex(a) - getRoleIndex(b))
 
   const symbols = [

@@ -29,6 +29,8 @@ export type SymbolIndex = {
 }
 
 const TERM_SEPARATOR = "|"
+/** One word of a longer name says little about the symbol: "face holding back tears". */
+const MAX_NAME_WORD_COUNT = 3
 const SYMBOLS_PER_CHUNK = 60
 
 /** Awaits `yieldControl` between chunks of work, so that the caller can let input events run. */
@@ -74,10 +76,14 @@ function addSymbol(
     symbolsByName.set(key, [...(symbolsByName.get(key) ?? []), symbol])
   if (isRestricted) return
 
+  const nameWords = splitWords(symbol.unicodeName)
   index.textIndex.add({
     id: catalogIndex,
     names: nameKeys.join(TERM_SEPARATOR),
-    nameWords: splitWords(symbol.unicodeName).join(TERM_SEPARATOR),
+    nameWords:
+      nameWords.length <= MAX_NAME_WORD_COUNT
+        ? nameWords.join(TERM_SEPARATOR)
+        : "",
     keywords: symbol.keywords.map(getSearchKey).join(TERM_SEPARATOR),
   })
 }

@@ -16,6 +16,7 @@ const INFLECTION_RULES: Record<Language, InflectionRule[]> = {
     [/(ing|ed)$/, "e", ""],
     [/([^s])$/, "$1s"],
     [/y$/, "ies"],
+    [/(...)e?$/, "$1ing"],
     [/(..)our/, "$1or"],
     [/tre(s?)$/, "ter$1"],
   ],
@@ -100,4 +101,9 @@ export function listPhraseForms(words: string[], language: Language): string[] {
     .reduce((phrases, forms) =>
       phrases.flatMap((phrase) => forms.map((form) => `${phrase} ${form}`)),
     )
+}
+
+/** Returns whether the main noun follows its qualifiers: "apple juice", but "zumo de manzana". */
+export function isHeadFinal(language: Language): boolean {
+  return language === "en" || language === "de"
 }
