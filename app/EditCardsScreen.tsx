@@ -20,6 +20,7 @@ import { useEditState } from "@/stores/editStore"
 import { useCards, useCategory } from "@/stores/recordsHooks"
 import { spacing } from "@/utils/theme"
 import { MAX_FIXED_FONT_SCALE, useFontScale } from "@/utils/typography"
+import { useDoubleTapFilter } from "@/utils/useDoubleTapFilter"
 
 const MIN_CELL_WIDTH = 150
 const PICTURE_ASPECT_RATIO = 0.74
@@ -33,7 +34,10 @@ export default function EditCardsScreen({
   const category = useCategory(categoryId)
   const cards = useCards(categoryId)
   const moveCard = useEditState((state) => state.moveCard)
-  const deleteCard = useEditState((state) => state.deleteCard)
+  // The next card moves under the finger, so a double tap would delete it too.
+  const deleteCard = useDoubleTapFilter(
+    useEditState((state) => state.deleteCard),
+  )
   const isFocused = useIsFocused()
   const gridWidth = useContentSize().width - 2 * spacing.lg + ITEM_GAP
   const fontScale = useFontScale()
@@ -105,7 +109,7 @@ export default function EditCardsScreen({
               onEdit={() =>
                 navigation.navigate("CardForm", { categoryId, cardId: card.id })
               }
-              onDelete={() => void deleteCard(card)}
+              onDelete={() => deleteCard(card)}
             />
           )}
         />

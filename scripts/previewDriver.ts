@@ -107,3 +107,14 @@ export function getSpokenTexts(page: Page): Promise<string[]> {
 export function listStoredFiles(page: Page): Promise<string[]> {
   return page.evaluate(() => globalThis.preview.listImages())
 }
+
+/** Touches `start`, moves by `offset` and lifts. */
+export async function slideTouch(
+  page: Page,
+  start: Point,
+  offset: Point,
+): Promise<void> {
+  await sendTouch(page, "touchStart", [start])
+  await moveTouch(page, start, { x: start.x + offset.x, y: start.y + offset.y })
+  await sendTouch(page, "touchEnd")
+}

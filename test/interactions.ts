@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
-import { DeviceEventEmitter } from "react-native"
+import { DeviceEventEmitter, Platform } from "react-native"
 import { State } from "react-native-gesture-handler"
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
@@ -93,4 +93,25 @@ export async function holdGear(durationMs: number): Promise<void> {
 export async function openEditMode(): Promise<void> {
   await holdGear(2000)
   await screen.findByRole("button", { name: "Done" })
+}
+
+/** Activates `element` as a screen reader, a switch or a keyboard does on the current platform. */
+export async function activateAssistively(element: Element): Promise<void> {
+  fireEvent(element, Platform.OS === "ios" ? "accessibilityTap" : "click", {
+    nativeEvent: {},
+  })
+  await advanceTime(0)
+}
+
+export async function runAccessibilityAction(
+  element: Element,
+  label: string,
+): Promise<void> {
+  const action = element.props.accessibilityActions.find(
+    (candidate: { label: string }) => candidate.label === label,
+  )
+  fireEvent(element, "accessibilityAction", {
+    nativeEvent: { actionName: action.name },
+  })
+  await advanceTime(0)
 }

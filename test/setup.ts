@@ -15,6 +15,17 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }))
 
+// useScrollOffset warns without a native scroll view.
+jest.mock("react-native-reanimated", () => {
+  const reanimated = jest.requireActual("react-native-reanimated")
+  return {
+    ...reanimated,
+    __esModule: true,
+    useScrollOffset: () => reanimated.useSharedValue(0),
+    useScrollViewOffset: () => reanimated.useSharedValue(0),
+  }
+})
+
 // FlashList's own jestSetup replaces the list with an export that does not exist.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual(

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { Pressable, StyleSheet, View } from "react-native"
 
 import CardBadge from "@/components/Edit/CardBadge"
 import DragOutline from "@/components/Edit/DragOutline"
@@ -52,13 +52,22 @@ export default function EditableCard({
           </View>
         }
       >
-        <View style={[StyleSheet.absoluteFill, card.isHidden && styles.faded]}>
+        {/* A touch shortcut only: assistive technology has the Edit button. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onEdit}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            (card.isHidden || pressed) && styles.faded,
+          ]}
+        >
           <StoredPicture
             fileName={card.imageUri}
             label={card.label}
             size={layout.tileWidth * 0.75}
           />
-        </View>
+        </Pressable>
         <View style={styles.badges}>
           {card.isHidden && (
             <CardBadge icon="eye-off" label={t("edit.hidden")} />

@@ -1,0 +1,18 @@
+function getLuminance(hexColor: string): number {
+  const [red, green, blue] = [1, 3, 5].map((offset) => {
+    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255
+    return channel <= 0.04045
+      ? channel / 12.92
+      : ((channel + 0.055) / 1.055) ** 2.4
+  })
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue
+}
+
+/** Returns the WCAG contrast ratio of two `#RRGGBB` colours. */
+export function getContrastRatio(
+  firstColor: string,
+  secondColor: string,
+): number {
+  const luminances = [getLuminance(firstColor), getLuminance(secondColor)]
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05)
+}
