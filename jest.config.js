@@ -10,12 +10,14 @@ const ESM_PACKAGE_PREFIXES = [
   "nanoid",
 ]
 
-/** Returns the Jest project that runs every test on the preset of `platform`. */
+/** Returns the Jest project that runs the tests on the preset of `platform`. */
 function createProject(platform) {
+  const otherPlatform = platform === "ios" ? "android" : "ios"
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["**/__tests__/**/*.test.ts?(x)"],
+    testPathIgnorePatterns: ["/node_modules/", `\\.${otherPlatform}\\.test\\.`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transform: {

@@ -5,7 +5,11 @@ import { createBrowserImaging } from "@/dev/browserImaging"
 import { createBrowserKeyValueStore } from "@/dev/browserKeyValueStore"
 import { createBrowserPrinter } from "@/dev/browserPrinter"
 import { createBrowserSystem } from "@/dev/browserSystem"
-import { overrideFontScale, preventClickThrough } from "@/dev/phoneEmulation"
+import {
+  enableSpaceActivation,
+  overrideFontScale,
+  preventClickThrough,
+} from "@/dev/phoneEmulation"
 import { loadSeedBoard } from "@/dev/seedBoard"
 import type { Services } from "@/services/services"
 
@@ -22,6 +26,7 @@ export async function createBrowserServices(): Promise<Services> {
   const { spokenTexts, ...audio } = createBrowserAudio(query)
   overrideFontScale(Number(query.get("fontScale") ?? 1))
   preventClickThrough()
+  enableSpaceActivation()
   globalThis.preview = { spokenTexts, listImages: boardStore.listImages }
 
   return {

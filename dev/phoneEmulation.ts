@@ -26,3 +26,17 @@ export function preventClickThrough(): void {
     { passive: false },
   )
 }
+
+/** On a phone, Space activates any focused control. react-native-web limits it to buttons. */
+export function enableSpaceActivation(): void {
+  document.addEventListener("keydown", (event) => {
+    const { key, repeat, target } = event
+    if (key !== " " || !(target instanceof HTMLElement)) return
+    if (
+      !["switch", "checkbox", "radio", "combobox"].includes(target.role ?? "")
+    )
+      return
+    event.preventDefault()
+    if (!repeat) target.click()
+  })
+}

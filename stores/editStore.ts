@@ -11,12 +11,16 @@ import {
 } from "@/domain/records"
 import type { WriteError } from "@/services/boardStore"
 import type { AppContextValue } from "@/stores/appContext"
-import type { BoardChange } from "@/stores/recordsStore"
+import type { RecordsState } from "@/stores/recordsStore"
 
 /** Long enough to reach Undo with a screen reader or a switch. */
 const UNDO_TIMEOUT_MS = 20_000
 
-type Deletion = { name: string; previousRecords: BoardRecords }
+type Deletion = {
+  name: string
+  recordsBefore: BoardRecords
+  recordsAfter: BoardRecords
+}
 
 type EditState = {
   /** The deletion that Undo reverts. Any later change to categories or cards ends it. */
@@ -35,6 +39,17 @@ type EditState = {
 
 type EditStore = StoreApi<EditState>
 
+function countRecords({ categories, cards }: BoardRecords): number {
+  return categories.length + cards.length
+}
+
+function canUndo({ recordsAfter }: Deletion, records: BoardRecords): boolean {
+  return (
+    records.categories === recordsAfter.categories &&
+    records.cards === recordsAfter.cards
+  )
+}
+
 /** Creates the store of Edit mode's list actions. Those that return a boolean resolve with true on success. */
 export function createEditStore({
   recordsStore,
@@ -44,34 +59,63 @@ export function createEditStore({
   let unsubscribeFromRecords: (() => void) | undefined
 
   return createStore<EditState>((set, get) => {
-    async function commitChange(change: BoardChange): Promise<boolean> {
-      const writeError = await recordsStore.getState().commitChange(change)
+    async function commitChange(
+      ...parameters: Parameters<RecordsState["commitChange"]>
+    ): Promise<boolean> {
+      const writeError = await recordsStore
+        .getState()
+        .commitChange(...parameters)
       set({ writeError })
       return writeError === null
+    }
+
+    function offerUndo(deletion: Deletion): void {
+      suspendExpiry()
+      undoTimer = setTimeout(get().expireUndo, UNDO_TIMEOUT_MS)
+      unsubscribeFromRecords = recordsStore.subscribe(({ records }) => {
+        if (!canUndo(deletion, records)) get().expireUndo()
+      })
+      set({ deletion })
+    }
+
+    function suspendExpiry(): void {
+      clearTimeout(undoTimer)
+      unsubscribeFromRecords?.()
     }
 
     async function commitDeletion(
       name: string,
       removeRecords: (records: BoardRecords) => BoardRecords,
     ): Promise<void> {
-      let previousRecords = recordsStore.getState().records
-      const isCommitted = await commitChange((records) => {
-        get().expireUndo()
-        previousRecords = records
-        return removeRecords(records)
-      })
-      if (!isCommitted) return
-      set({ deletion: { name, previousRecords } })
-      undoTimer = setTimeout(get().expireUndo, UNDO_TIMEOUT_MS)
-      unsubscribeFromRecords = recordsStore.subscribe(
-        ({ records }, previous) => {
-          if (
-            records.cards !== previous.records.cards ||
-            records.categories !== previous.records.categories
-          )
-            get().expireUndo()
+      let deletion: Deletion | undefined
+      const isCommitted = await commitChange(
+        (recordsBefore) => {
+          const recordsAfter = removeRecords(recordsBefore)
+          // A repeated request finds nothing to delete and must keep the first one's Undo.
+          if (countRecords(recordsAfter) === countRecords(recordsBefore))
+            return recordsBefore
+          get().expireUndo()
+          deletion = { name, recordsBefore, recordsAfter }
+          return recordsAfter
         },
+        { isUndoable: true },
       )
+      if (isCommitted && deletion) offerUndo(deletion)
+    }
+
+    async function restoreDeletedRecords(
+      records: BoardRecords,
+    ): Promise<BoardRecords> {
+      const { deletion } = get()
+      if (deletion === null || !canUndo(deletion, records)) return records
+      // The trash must outlast this transaction.
+      clearTimeout(undoTimer)
+      const currentFileNames = listFileNames(records)
+      for (const fileName of listFileNames(deletion.recordsBefore)) {
+        if (!currentFileNames.has(fileName))
+          await boardStore.restoreImage(fileName)
+      }
+      return { ...deletion.recordsBefore, settings: records.settings }
     }
 
     return {
@@ -89,23 +133,15 @@ export function createEditStore({
         ),
       deleteCard: (card) =>
         commitDeletion(card.label, (records) => removeCard(records, card.id)),
-      undoDeletion: () =>
-        commitChange(async (records) => {
-          const { deletion } = get()
-          if (deletion === null) return records
-          // The trash must outlast this transaction, and a failed Undo stays available.
-          clearTimeout(undoTimer)
-          const currentFileNames = listFileNames(records)
-          for (const fileName of listFileNames(deletion.previousRecords)) {
-            if (!currentFileNames.has(fileName))
-              await boardStore.restoreImage(fileName)
-          }
-          return { ...deletion.previousRecords, settings: records.settings }
-        }),
+      async undoDeletion() {
+        const isRestored = await commitChange(restoreDeletedRecords)
+        const { deletion } = get()
+        if (!isRestored && deletion) offerUndo(deletion)
+        return isRestored
+      },
       expireUndo() {
         if (get().deletion === null) return
-        clearTimeout(undoTimer)
-        unsubscribeFromRecords?.()
+        suspendExpiry()
         boardStore.emptyTrash()
         set({ deletion: null })
       },

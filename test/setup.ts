@@ -15,13 +15,12 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }))
 
-// useScrollOffset warns without a native scroll view.
+// useScrollViewOffset warns without a native scroll view.
 jest.mock("react-native-reanimated", () => {
   const reanimated = jest.requireActual("react-native-reanimated")
   return {
     ...reanimated,
     __esModule: true,
-    useScrollOffset: () => reanimated.useSharedValue(0),
     useScrollViewOffset: () => reanimated.useSharedValue(0),
   }
 })

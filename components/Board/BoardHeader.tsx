@@ -88,6 +88,13 @@ export default function BoardHeader({
 }
 
 const styles = StyleSheet.create({
-  back: { width: BACK_BUTTON_WIDTH },
-  thumbnail: { alignItems: "flex-end", width: HEADER_CONTROL_SIZE },
+  // Centred beside a tall strip, Back would lie over Home's first tile.
+  back: { alignSelf: "flex-start", width: BACK_BUTTON_WIDTH },
+  thumbnail: {
+    alignSelf: "flex-start",
+    alignItems: "flex-end",
+    justifyContent: "center",
+    width: HEADER_CONTROL_SIZE,
+    height: HEADER_CONTROL_SIZE,
+  },
 })
