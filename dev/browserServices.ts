@@ -7,6 +7,7 @@ import { createBrowserPrinter } from "@/dev/browserPrinter"
 import { createBrowserSystem } from "@/dev/browserSystem"
 import {
   enableSpaceActivation,
+  orderFocusByPosition,
   overrideFontScale,
   preventClickThrough,
 } from "@/dev/phoneEmulation"
@@ -26,6 +27,7 @@ export async function createBrowserServices(): Promise<Services> {
   const { spokenTexts, ...audio } = createBrowserAudio(query)
   overrideFontScale(Number(query.get("fontScale") ?? 1))
   preventClickThrough()
+  orderFocusByPosition()
   enableSpaceActivation()
   globalThis.preview = { spokenTexts, listImages: boardStore.listImages }
 

@@ -40,3 +40,25 @@ export function enableSpaceActivation(): void {
     if (!repeat) target.click()
   })
 }
+
+/**
+ * A phone orders the focus by position; a browser by the document, whose order list recycling
+ * shuffles. This sorts the absolutely positioned cells of each list before Tab is handled.
+ */
+export function orderFocusByPosition(): void {
+  document.addEventListener("keydown", ({ key }) => {
+    if (key !== "Tab") return
+    const cells = [
+      ...document.querySelectorAll<HTMLElement>(
+        '[style*="position: absolute"][style*="top:"][style*="left:"]:has(button)',
+      ),
+    ]
+    cells.sort(
+      (first, second) =>
+        first.offsetTop - second.offsetTop ||
+        first.offsetLeft - second.offsetLeft,
+    )
+    // Unlike append, moveBefore keeps the focus.
+    for (const cell of cells) cell.parentElement?.moveBefore(cell, null)
+  })
+}

@@ -70,6 +70,8 @@ export default function ReorderableGrid<Item extends { id: string }>({
           customHandle
           scrollableRef={scrollViewRef}
           dragActivationDelay={0}
+          // A touch on a handle is always a drag, however quickly it moves.
+          dragActivationFailOffset={Infinity}
           activationAnimationDuration={TRANSITION_MS}
           dropAnimationDuration={TRANSITION_MS}
           activeItemScale={1.02}
