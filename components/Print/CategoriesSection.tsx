@@ -1,0 +1,49 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import CheckboxRow from "@/components/CheckboxRow"
+import CategoryThumbnail from "@/components/Picture/CategoryThumbnail"
+import PrintSection from "@/components/Print/PrintSection"
+import type { CardGroup } from "@/domain/printLayout"
+
+type Props = {
+  groups: readonly CardGroup[]
+  selectedIds: readonly string[]
+  onChange(selectedIds: readonly string[]): void
+}
+
+export default function CategoriesSection({
+  groups,
+  selectedIds,
+  onChange,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const allIds = groups.map(({ category }) => category.id)
+
+  return (
+    <PrintSection icon="folder" title={t("print.categories")}>
+      <CheckboxRow
+        title={t("print.allCategories")}
+        description={t("print.hiddenCardsHint")}
+        isChecked={selectedIds.length === allIds.length}
+        onChange={(isChecked) => onChange(isChecked ? allIds : [])}
+      />
+      {groups.map(({ category, cards }) => (
+        <CheckboxRow
+          key={category.id}
+          leading={<CategoryThumbnail category={category} size={48} />}
+          title={category.name}
+          description={t("common.cardCount", { count: cards.length })}
+          isChecked={selectedIds.includes(category.id)}
+          onChange={(isChecked) =>
+            onChange(
+              isChecked
+                ? [...selectedIds, category.id]
+                : selectedIds.filter((id) => id !== category.id),
+            )
+          }
+        />
+      ))}
+    </PrintSection>
+  )
+}
