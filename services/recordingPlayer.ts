@@ -1,4 +1,4 @@
-import type { PlaybackOutcome } from "@/services/speech"
+import type { PlaybackOutcome } from "@/services/playback"
 
 export interface RecordingPlayer {
   /** Stops the current recording and plays the one at `uri`. Never rejects. */
