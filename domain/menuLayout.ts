@@ -1,4 +1,5 @@
 import type { Rectangle } from "@/domain/geometry"
+import { clampNumber } from "@/domain/numberRange"
 
 export type MenuLayout = {
   x: number
@@ -7,10 +8,6 @@ export type MenuLayout = {
   pivotY: number
   /** From 0, the menu's top edge, to 1, its bottom edge. */
   pivotFraction: number
-}
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max)
 }
 
 /**
