@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from "react"
+import { useId, useRef, useState, type ReactNode } from "react"
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native"
 import SelectDropdown from "react-native-select-dropdown"
 
@@ -65,6 +65,7 @@ export default function Dropdown<T>({
   const { colors } = useTheme()
   const fontScale = useFontScale()
   const windowWidth = useWindowDimensions().width
+  const firstOptionId = useId()
   const frameRef = useRef<View>(null)
   const [buttonBounds, setButtonBounds] = useState<Rectangle | null>(null)
   const positionStyle = useDropdownPosition(
@@ -87,6 +88,8 @@ export default function Dropdown<T>({
         accessibilityRole="combobox"
         aria-label={label}
         aria-expanded={isOpen}
+        // The library's list takes no id, so this refers to its first option.
+        aria-controls={firstOptionId}
         accessibilityValue={{ text: selectedOption?.label }}
         style={[
           styles.row,
@@ -108,11 +111,12 @@ export default function Dropdown<T>({
     )
   }
 
-  function renderOption(option: DropdownOption<T>): ReactNode {
+  function renderOption(option: DropdownOption<T>, index: number): ReactNode {
     const isSelected = option.value === value
     const color = isSelected ? "onPrimaryContainer" : "onSurface"
     return (
       <View
+        nativeID={index === 0 ? firstOptionId : undefined}
         accessibilityRole="radio"
         aria-label={option.label}
         aria-checked={isSelected}

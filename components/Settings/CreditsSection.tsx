@@ -51,7 +51,10 @@ export default function CreditsSection(): ReactNode {
           <Text isBold>{name}</Text>
           <Text size="caption">{t(`settings.about.uses.${id}`)}</Text>
           <Text size="caption" color="onSurfaceVariant">
-            {copyright} · {license}
+            {copyright}
+          </Text>
+          <Text size="caption" color="onSurfaceVariant">
+            {license}
           </Text>
         </View>
       ))}

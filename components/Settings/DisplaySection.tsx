@@ -7,6 +7,7 @@ import Row from "@/components/Row"
 import SegmentedControl from "@/components/SegmentedControl"
 import Section from "@/components/Settings/Section"
 import type { SectionProps } from "@/components/Settings/SettingsPage"
+import { useIsNarrowerThan } from "@/components/Settings/useIsNarrowerThan"
 import SwitchRow from "@/components/SwitchRow"
 import {
   DISPLAY_TIMEOUTS_S,
@@ -19,16 +20,18 @@ const THEME_ICONS = {
   dark: "moon",
   system: "smartphone",
 } as const
+const MIN_REGULAR_WIDTH = 356
 
 export default function DisplaySection({
   settings,
   onChange,
 }: SectionProps): ReactNode {
   const { t } = useTranslation()
+  const isCompact = useIsNarrowerThan(MIN_REGULAR_WIDTH)
   const themeOptions = THEME_PREFERENCES.map((theme) => ({
     value: theme,
     label: t(`settings.display.themes.${theme}`),
-    icon: THEME_ICONS[theme],
+    icon: isCompact ? undefined : THEME_ICONS[theme],
   }))
   const columnOptions = GRID_COLUMN_COUNTS.map((columnCount) => ({
     value: columnCount,
@@ -55,12 +58,14 @@ export default function DisplaySection({
         </View>
       </Row>
       <Row title={t("settings.display.gridColumns")}>
-        <SegmentedControl
-          label={t("settings.display.gridColumns")}
-          options={columnOptions}
-          value={settings.gridColumns}
-          onChange={(gridColumns) => onChange({ gridColumns })}
-        />
+        <View style={isCompact && styles.fullWidth}>
+          <SegmentedControl
+            label={t("settings.display.gridColumns")}
+            options={columnOptions}
+            value={settings.gridColumns}
+            onChange={(gridColumns) => onChange({ gridColumns })}
+          />
+        </View>
       </Row>
       <Row title={t("settings.display.timeout")}>
         <Dropdown

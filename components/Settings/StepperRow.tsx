@@ -9,6 +9,7 @@ import {
 
 import Button from "@/components/Button"
 import Row, { type RowProps } from "@/components/Row"
+import { useIsNarrowerThan } from "@/components/Settings/useIsNarrowerThan"
 import Text from "@/components/Text"
 import { addSteps, getStepIndex } from "@/domain/numberRange"
 import type { NumberRange } from "@/domain/settings"
@@ -25,6 +26,7 @@ type Props = RowProps & {
 
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
 const MIN_VALUE_WIDTH = 76
+const MIN_WIDTH_FOR_ONE_LINE = 380
 /** Keeps the longest value on one line between the buttons of a 320 dp screen. */
 const MAX_VALUE_FONT_SCALE = 1.7
 
@@ -37,6 +39,7 @@ export default function StepperRow({
 }: Props): ReactNode {
   const { t } = useTranslation()
   const fontSize = fontSizes.body * useFontScale(MAX_VALUE_FONT_SCALE)
+  const isStacked = useIsNarrowerThan(MIN_WIDTH_FOR_ONE_LINE)
   const { title, isDisabled = false } = rowProps
   // Sized for the longest value, so that the buttons stay under the finger.
   const minWidth = Math.max(
@@ -57,7 +60,7 @@ export default function StepperRow({
 
   return (
     <Row {...rowProps}>
-      <View style={styles.stepper}>
+      <View style={[styles.stepper, isStacked && styles.stacked]}>
         <Button
           variant="neutral"
           icon="minus"
@@ -104,5 +107,6 @@ export default function StepperRow({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", gap: spacing.xs },
-  value: { justifyContent: "center" },
+  stacked: { width: "100%" },
+  value: { flexGrow: 1, justifyContent: "center" },
 })

@@ -8,13 +8,18 @@ import type { RecordingPlayer } from "@/services/recordingPlayer"
 
 /** A playing player reports its position every 500 ms. */
 const PROGRESS_TIMEOUT_MS = 2500
+/** The URI of a stored file can end in a query, which only image caches need. */
+const URI_QUERY = /\?.*/
 
 function startPlayer(
   uri: string,
   finish: (outcome: PlaybackOutcome) => void,
 ): () => void {
   // By default iOS deactivates the audio session after playback, which cuts off the speech that follows.
-  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true })
+  const player = createAudioPlayer(
+    { uri: uri.replace(URI_QUERY, "") },
+    { keepAudioSessionActive: true },
+  )
   try {
     player.play()
   } catch (error) {
