@@ -1,5 +1,3 @@
-import { Directory, File } from "expo-file-system"
-
 import { selectCopy, type SelectedCopy } from "@/domain/copySelection"
 import { isFileName } from "@/domain/recordParsing"
 import { EMPTY_RECORDS } from "@/domain/records"
@@ -23,6 +21,10 @@ import {
   getStagingArea,
   type BoardDirectories,
 } from "@/services/device/board/layout"
+import {
+  quarantineCopy,
+  quarantineOtherStagingAreas,
+} from "@/services/device/board/quarantine"
 import type { Task } from "@/services/device/board/taskQueue"
 import type { MmkvStorage } from "@/services/device/mmkv"
 
@@ -103,12 +105,13 @@ function planWritableRecovery(
   }
 
   const status = getStatus()
+  const sequence = selected?.sequence ?? 0
   const tasks: Task[] = []
   for (const copy of [...unreadableCopies, ...damagedCopies])
     tasks.push(() => quarantineCopy(directories, copy))
   for (const copy of unreadableCopies) tasks.push(copy.remove)
   if (status === "unreadable" || status === "recordsSkipped")
-    tasks.push(() => quarantineOtherStagingAreas(directories, selected))
+    tasks.push(() => quarantineOtherStagingAreas(directories, sequence))
   if (selected && !snapshots.some(isSelected))
     tasks.push(() => stageSnapshot(directories, selected))
 
@@ -116,11 +119,11 @@ function planWritableRecovery(
     records: selected?.records ?? EMPTY_RECORDS,
     status,
     writeState: {
-      sequence: selected?.sequence ?? 0,
+      sequence,
       nextSlotKey: getOtherSlotKey(currentSlot?.name),
       writeError: null,
     },
-    tasks: [...tasks, ...readCommitTasks(directories, selected?.sequence ?? 0)],
+    tasks: [...tasks, ...readCommitTasks(directories, sequence)],
   }
 }
 
@@ -146,32 +149,4 @@ function stageSnapshot(
   const { snapshot } = getStagingArea(directories, sequence)
   ensureDirectory(snapshot.parentDirectory)
   snapshot.write(text)
-}
-
-/** Returns an unused entry name: the quarantine only grows, so its entry count is unique. */
-function allocateQuarantineName(quarantine: Directory, suffix: string): string {
-  ensureDirectory(quarantine)
-  return `${listEntryNames(quarantine).length}-${suffix}`
-}
-
-function quarantineCopy(
-  { quarantine }: BoardDirectories,
-  copy: StoredCopy,
-): void {
-  copy.copyTo(
-    new File(quarantine, allocateQuarantineName(quarantine, copy.name)),
-  )
-}
-
-/** Their files can belong to a committed save whose records were lost. */
-function quarantineOtherStagingAreas(
-  { staging, quarantine }: BoardDirectories,
-  selected: SelectedCopy | null,
-): void {
-  for (const name of listEntryNames(staging)) {
-    if (Number(name) === selected?.sequence) continue
-    new Directory(staging, name).moveSync(
-      new Directory(quarantine, allocateQuarantineName(quarantine, "staging")),
-    )
-  }
 }
