@@ -22,6 +22,8 @@ export type BoardChange = (
 export type CommitOptions = {
   /** Keeps the files that the change drops in the trash, for Undo. */
   isUndoable?: boolean
+  /** Called after the state has changed. Unlike the returned promise, it precedes the next transaction. */
+  onCommit?(): void
 }
 
 export type RecordsState = {
@@ -54,7 +56,7 @@ export function createRecordsStore({
   return createStore<RecordsState>((set, get) => {
     async function runTransaction(
       change: BoardChange,
-      { isUndoable = true }: CommitOptions,
+      { isUndoable = false, onCommit }: CommitOptions,
     ): Promise<WriteError | null> {
       const previousRecords = get().records
       const stagedFileNames: string[] = []
@@ -88,6 +90,7 @@ export function createRecordsStore({
       for (const fileName of stagedFileNames)
         fileVersions.set(fileName, (fileVersions.get(fileName) ?? 0) + 1)
       set({ records, fileVersions })
+      onCommit?.()
       return null
     }
 
