@@ -1,0 +1,31 @@
+import { screen } from "@testing-library/react-native"
+
+import { buildFoodRecords } from "@/test/builders"
+import { getButton, pressButton, tapControl } from "@/test/interactions"
+import { renderApp } from "@/test/renderApp"
+
+beforeEach(async () => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, "error").mockImplementation(() => {})
+  const { boardStore } = await renderApp(buildFoodRecords())
+  // Home shows only the first card's picture, so the error is limited to the category's board.
+  boardStore.resolveImageUri = (fileName) => {
+    if (fileName === "juice.jpg") throw new Error("Injected render error")
+    return `memory://${fileName}`
+  }
+  await tapControl("Food")
+})
+
+afterEach(() => console.error.mockRestore())
+
+test("shows the recovery screen after a render error", () => {
+  expect(
+    screen.getByRole("heading", { name: "Something went wrong" }),
+  ).toBeOnTheScreen()
+})
+
+test("returns to Home from the recovery screen", async () => {
+  await pressButton("Back to Home")
+
+  expect(getButton("Food")).toBeOnTheScreen()
+})
