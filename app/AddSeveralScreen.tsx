@@ -97,12 +97,7 @@ export default function AddSeveralScreen({
       footer={renderFooter()}
     >
       <FormBody form={form}>
-        {form.error && (
-          <FormErrorNotice
-            error={form.error}
-            skippedCount={photoImport.skippedCount}
-          />
-        )}
+        {form.error && <FormErrorNotice {...form.error} />}
         {isEmpty && !photoImport.progress && (
           <EmptyState
             icon="layers"

@@ -130,7 +130,7 @@ export default function CardFormScreen({
             isBusy={photoImport.isBusy}
           />
         </PictureField>
-        {form.error && <FormErrorNotice error={form.error} />}
+        {form.error && <FormErrorNotice {...form.error} />}
         {hasSubmitted && isPictureMissing && (
           <FieldError message={t("forms.errors.pictureMissing")} />
         )}

@@ -118,7 +118,7 @@ export default function CategoryFormScreen({
             isBusy={photoImport.isBusy}
           />
         </PictureField>
-        {form.error && <FormErrorNotice error={form.error} />}
+        {form.error && <FormErrorNotice {...form.error} />}
         {cards.length > 0 && (
           <CoverCardField
             cards={cards}

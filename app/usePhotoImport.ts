@@ -30,8 +30,6 @@ type PhotoImport = {
   isBusy: boolean
   /** null unless images are being processed. */
   progress: BatchProgress | null
-  /** The number of images of the last pick that were left out. `form.error` has the reason. */
-  skippedCount: number
   pickPhoto(source: PickerSource): void
   pickPhotos(): void
 }
@@ -47,18 +45,24 @@ export function usePhotoImport(
   const isRestored = route.params.restoredDraft !== undefined
   const [isBusy, setIsBusy] = useState(isRestored)
   const [progress, setProgress] = useState<BatchProgress | null>(null)
-  const [skippedCount, setSkippedCount] = useState(0)
   const isMountedRef = useRef(false)
 
-  // One image at a time: each is decoded at full resolution.
   async function processImages(images: readonly PickedImage[]): Promise<void> {
-    for (const [index, image] of images.entries()) {
+    const acceptedImages = images.slice(0, maxCount)
+    let skippedCount = images.length - acceptedImages.length
+    if (skippedCount > 0) form.setError({ code: "tooManyPhotos", skippedCount })
+
+    // One image at a time: each is decoded at full resolution.
+    for (const [index, image] of acceptedImages.entries()) {
       if (!isMountedRef.current) return
-      setProgress({ completedCount: index, totalCount: images.length })
+      setProgress({ completedCount: index, totalCount: acceptedImages.length })
       const result = await imageProcessor.cropToSquare(image)
       if ("error" in result) {
-        form.setError(result.error)
-        setSkippedCount((count) => count + 1)
+        skippedCount += 1
+        form.setError({
+          code: result.error,
+          skippedCount: images.length > 1 ? skippedCount : 0,
+        })
       } else if (isMountedRef.current) {
         onPhoto(result.file)
       } else {
@@ -71,12 +75,8 @@ export function usePhotoImport(
     // If the activity was destroyed, the next mount needs the persisted form.
     if (isMountedRef.current) clearInterruptedForm(keyValueStore)
     const images = "error" in result ? [] : result.images
-    if ("error" in result) form.setError(result.error)
-    if (images.length > maxCount) {
-      form.setError("tooManyPhotos")
-      setSkippedCount(images.length - maxCount)
-    }
-    await processImages(images.slice(0, maxCount))
+    if ("error" in result) form.setError({ code: result.error })
+    await processImages(images)
     for (const { uri } of images) temporaryFiles.deleteFile(uri)
     setProgress(null)
     setIsBusy(false)
@@ -86,7 +86,6 @@ export function usePhotoImport(
     if (isBusy) return
     Keyboard.dismiss()
     form.setError(null)
-    setSkippedCount(0)
     setIsBusy(true)
     saveInterruptedForm(keyValueStore, route, form.draft)
     void pickImages().then(importPhotos)
@@ -106,7 +105,6 @@ export function usePhotoImport(
   return {
     isBusy,
     progress,
-    skippedCount,
     pickPhoto: (source) => launchPicker(() => imagePicker.pickImage(source)),
     pickPhotos: () =>
       launchPicker(() => imagePicker.pickGalleryImages(maxCount)),

@@ -28,3 +28,8 @@ export async function saveForm(buttonName = "Save"): Promise<void> {
   await pressButton(buttonName)
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS)
 }
+
+/** Returns the stored card with `label`. */
+export function findCard({ boardStore }: FakeServices, label: string) {
+  return boardStore.records.cards.find((card) => card.label === label)
+}

@@ -7,19 +7,13 @@ import Notice from "@/components/Notice"
 import { MAX_BATCH_SIZE } from "@/domain/drafts"
 import { useServices } from "@/stores/appContext"
 
-type Props = {
-  error: FormError
-  /** The number of photos of a multiple selection that `error` left out. */
-  skippedCount?: number
-}
-
 export default function FormErrorNotice({
-  error,
+  code,
   skippedCount = 0,
-}: Props): ReactNode {
+}: FormError): ReactNode {
   const { t } = useTranslation()
   const { system } = useServices()
-  const messages: Record<FormError, string> = {
+  const messages: Record<FormError["code"], string> = {
     cameraDenied: t("forms.errors.cameraDenied"),
     galleryDenied: t("forms.errors.galleryDenied"),
     cameraUnavailable: t("forms.errors.cameraUnavailable"),
@@ -32,9 +26,8 @@ export default function FormErrorNotice({
     writeFailed: t("common.writeErrors.writeFailed"),
     readOnly: t("common.writeErrors.readOnly"),
   }
-  const isDenial = error === "cameraDenied" || error === "galleryDenied"
-  const isCameraError =
-    error === "cameraDenied" || error === "cameraUnavailable"
+  const isDenial = code === "cameraDenied" || code === "galleryDenied"
+  const isCameraError = code === "cameraDenied" || code === "cameraUnavailable"
 
   return (
     <ErrorAnchor>
@@ -46,7 +39,7 @@ export default function FormErrorNotice({
             ? t("forms.several.skipped", { count: skippedCount })
             : undefined
         }
-        message={messages[error]}
+        message={messages[code]}
         action={
           isDenial
             ? {

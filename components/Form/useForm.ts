@@ -9,8 +9,11 @@ import { useAppContext, useServices } from "@/stores/appContext"
 import type { BoardChange } from "@/stores/recordsStore"
 
 /** A failure that is not the fault of a field's value. */
-export type FormError =
-  PickerError | ProcessingError | WriteError | "tooManyPhotos"
+export type FormError = {
+  code: PickerError | ProcessingError | WriteError | "tooManyPhotos"
+  /** The number of photos that were left out of a multiple selection. */
+  skippedCount?: number
+}
 
 type Submission = { isValid: boolean; change: BoardChange; onSaved(): void }
 
@@ -96,7 +99,7 @@ export function useForm<Draft extends FormDraft>(
       .catch((): WriteError => "writeFailed")
     if (writeError !== null) {
       setStatus("editing")
-      setError(writeError)
+      setError({ code: writeError })
       return
     }
     await doubleTapTimeout
