@@ -98,7 +98,7 @@ export default function EditCardsScreen({
         <ReorderableGrid
           items={cards}
           columnCount={columnCount}
-          itemHeight={tileHeight}
+          minItemHeight={tileHeight}
           getName={(card) => card.label}
           onMove={moveCard}
           renderItem={(card, dragHandle) => (

@@ -77,7 +77,7 @@ export default function EditCategoriesScreen({
         <ReorderableGrid
           items={categories}
           columnCount={1}
-          itemHeight={CATEGORY_ROW_HEIGHT}
+          minItemHeight={CATEGORY_ROW_HEIGHT}
           getName={(category) => category.name}
           onMove={moveCategory}
           renderItem={(category, dragHandle) => (

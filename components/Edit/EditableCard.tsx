@@ -7,6 +7,7 @@ import DragOutline from "@/components/Edit/DragOutline"
 import ItemActions, {
   type ItemActionHandlers,
 } from "@/components/Edit/ItemActions"
+import NearViewport from "@/components/Edit/NearViewport"
 import StoredPicture from "@/components/Picture/StoredPicture"
 import CardFace from "@/components/Tile/CardFace"
 import { getTileRadius } from "@/components/Tile/tileFace"
@@ -62,11 +63,13 @@ export default function EditableCard({
             (card.isHidden || pressed) && styles.faded,
           ]}
         >
-          <StoredPicture
-            fileName={card.imageUri}
-            label={card.label}
-            size={layout.tileWidth * 0.75}
-          />
+          <NearViewport id={card.id}>
+            <StoredPicture
+              fileName={card.imageUri}
+              label={card.label}
+              size={layout.tileWidth * 0.75}
+            />
+          </NearViewport>
         </Pressable>
         <View style={styles.badges}>
           {card.isHidden && (

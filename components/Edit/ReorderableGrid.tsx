@@ -5,15 +5,33 @@ import Sortable from "react-native-sortables"
 
 import DragHandle from "@/components/Edit/DragHandle"
 import MoveDialog from "@/components/Edit/MoveDialog"
-import { useContentSize } from "@/components/useContentSize"
+import { NearViewportIdsContext } from "@/components/Edit/NearViewport"
+import { useItemWindow } from "@/components/Edit/useItemWindow"
 import { spacing, TRANSITION_MS } from "@/utils/theme"
 
 export const ITEM_GAP = spacing.md
 
+const DRAG_OPTIONS = {
+  customHandle: true,
+  // A touch on a handle is always a drag, however soon and quickly it moves.
+  dragActivationDelay: 0,
+  dragActivationFailOffset: Infinity,
+  activationAnimationDuration: TRANSITION_MS,
+  dropAnimationDuration: TRANSITION_MS,
+  activeItemScale: 1.02,
+  activeItemShadowOpacity: 0,
+  inactiveItemOpacity: 1,
+  enableActiveItemSnap: false,
+  overDrag: "vertical",
+  itemEntering: null,
+  itemExiting: null,
+  itemsLayoutTransitionMode: "reorder",
+} as const
+
 type Props<Item> = {
   items: readonly Item[]
   columnCount: number
-  itemHeight: number
+  minItemHeight: number
   getName(item: Item): string
   /** Resolves with false when the new order could not be saved. */
   onMove(item: Item, targetIndex: number): Promise<boolean>
@@ -23,80 +41,81 @@ type Props<Item> = {
 export default function ReorderableGrid<Item extends { id: string }>({
   items,
   columnCount,
-  itemHeight,
+  minItemHeight,
   getName,
   onMove,
   renderItem,
 }: Props<Item>): ReactNode {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
-  const screenHeight = useContentSize().height
-  const [screenCount, setScreenCount] = useState(1)
-  const [failureCount, setFailureCount] = useState(0)
+  const { mountedItems, nearViewportIds, handleScroll } = useItemWindow(
+    items,
+    columnCount,
+    minItemHeight + ITEM_GAP,
+  )
+  const [draggedIds, setDraggedIds] = useState<string[]>([])
+  const [failedMoveCount, setFailedMoveCount] = useState(0)
   const [dialogItemId, setDialogItemId] = useState<string | null>(null)
 
-  const mountedCount =
-    Math.ceil((screenCount * screenHeight) / (itemHeight + ITEM_GAP)) *
-    columnCount
   const dialogIndex = items.findIndex(({ id }) => id === dialogItemId)
   const dialogItem = items[dialogIndex]
 
-  async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
-    const item = items[fromIndex]
-    if (item === undefined || fromIndex === toIndex) return
-    if (!(await onMove(item, toIndex))) setFailureCount((count) => count + 1)
+  async function moveItem(item: Item, targetIndex: number): Promise<void> {
+    if (items[targetIndex] === item) return
+    const isSaved = await onMove(item, targetIndex)
+    if (!isSaved) setFailedMoveCount((count) => count + 1)
+  }
+
+  function handleDragEnd({
+    key,
+    toIndex,
+  }: {
+    key: string
+    toIndex: number
+  }): void {
+    const item = items.find(({ id }) => id === key)
+    if (item) void moveItem(item, toIndex)
+  }
+
+  function renderSortableItem({
+    item,
+    index,
+  }: {
+    item: Item
+    index: number
+  }): ReactNode {
+    return renderItem(
+      item,
+      <DragHandle
+        name={getName(item)}
+        icon={columnCount === 1 ? "menu" : "move"}
+        index={index}
+        itemCount={items.length}
+        onMove={(targetIndex) => void moveItem(item, targetIndex)}
+        onActivate={() => setDialogItemId(item.id)}
+      />,
+    )
   }
 
   return (
-    <>
+    <NearViewportIdsContext value={[...nearViewportIds, ...draggedIds]}>
       <Animated.ScrollView
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setScreenCount(
-            Math.max(
-              screenCount,
-              Math.ceil(nativeEvent.contentOffset.y / screenHeight) + 2,
-            ),
-          )
-        }
+        onScroll={handleScroll}
       >
         <Sortable.Grid
-          key={failureCount}
-          data={items.slice(0, mountedCount)}
+          // The grid keeps the order of a drop, so it is remounted when that order was not saved.
+          key={failedMoveCount}
+          {...DRAG_OPTIONS}
+          data={mountedItems}
           columns={columnCount}
           rowGap={ITEM_GAP}
           columnGap={ITEM_GAP}
-          customHandle
           scrollableRef={scrollViewRef}
-          dragActivationDelay={0}
-          // A touch on a handle is always a drag, however quickly it moves.
-          dragActivationFailOffset={Infinity}
-          activationAnimationDuration={TRANSITION_MS}
-          dropAnimationDuration={TRANSITION_MS}
-          activeItemScale={1.02}
-          inactiveItemOpacity={1}
-          enableActiveItemSnap={false}
-          overDrag="vertical"
-          itemEntering={null}
-          itemExiting={null}
-          itemsLayoutTransitionMode="reorder"
-          onDragEnd={({ fromIndex, toIndex }) =>
-            void moveItem(fromIndex, toIndex)
-          }
-          renderItem={({ item, index }) =>
-            renderItem(
-              item,
-              <DragHandle
-                name={getName(item)}
-                icon={columnCount === 1 ? "menu" : "move"}
-                index={index}
-                itemCount={items.length}
-                onMove={(targetIndex) => void moveItem(index, targetIndex)}
-                onActivate={() => setDialogItemId(item.id)}
-              />,
-            )
-          }
+          onDragStart={({ key }) => setDraggedIds([key])}
+          onDragEnd={handleDragEnd}
+          renderItem={renderSortableItem}
         />
       </Animated.ScrollView>
       {dialogItem && (
@@ -104,11 +123,11 @@ export default function ReorderableGrid<Item extends { id: string }>({
           name={getName(dialogItem)}
           index={dialogIndex}
           itemCount={items.length}
-          onMove={(targetIndex) => void moveItem(dialogIndex, targetIndex)}
+          onMove={(targetIndex) => void moveItem(dialogItem, targetIndex)}
           onClose={() => setDialogItemId(null)}
         />
       )}
-    </>
+    </NearViewportIdsContext>
   )
 }
 
