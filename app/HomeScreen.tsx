@@ -10,6 +10,7 @@ import CategoryTile from "@/components/Tile/CategoryTile"
 import { PLAIN_HEADER_HEIGHT } from "@/domain/headerLayout"
 import { useAppContext } from "@/stores/appContext"
 import { useCategories } from "@/stores/recordsHooks"
+import { useSpeechRecovery } from "@/stores/soundHooks"
 import { useAppStateListener } from "@/utils/useAppStateListener"
 
 export default function HomeScreen({
@@ -19,6 +20,7 @@ export default function HomeScreen({
   const categories = useCategories()
   const isFocused = useIsFocused()
   useBackPressInterceptor(isFocused)
+  useSpeechRecovery(isFocused)
   useAppStateListener("background", () =>
     inputStore.setState({ hasPassedGate: false }),
   )

@@ -12,6 +12,7 @@ type Props = EditorHeaderProps & {
   footer?: ReactNode
   /** Lifts the width limit of forms, for a grid. */
   isFullWidth?: boolean
+  isModal?: boolean
 }
 
 /** The frame of every Edit mode screen. */
@@ -19,10 +20,11 @@ export default function EditorScreen({
   children,
   footer,
   isFullWidth = false,
+  isModal,
   ...headerProps
 }: Props): ReactNode {
   return (
-    <Screen>
+    <Screen isModal={isModal}>
       <View style={[styles.column, !isFullWidth && styles.formWidth]}>
         <EditorHeader {...headerProps} />
         <View style={styles.body}>{children}</View>

@@ -4,19 +4,25 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useTheme } from "@/utils/theme"
 
-type Props = { children: ReactNode; backgroundColor?: string }
+type Props = {
+  children: ReactNode
+  backgroundColor?: string
+  /** Inside a Modal, which has its own role. */
+  isModal?: boolean
+}
 
 /** Fills the window and keeps `children` inside the safe area. */
 export default function Screen({
   children,
   backgroundColor,
+  isModal = false,
 }: Props): ReactNode {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
 
   return (
     <View
-      role="main"
+      role={isModal ? undefined : "main"}
       style={[
         styles.screen,
         {

@@ -11,6 +11,7 @@ const seedLoaders: Record<string, () => Promise<SeedBoard>> = {
   sample: async () => (await import("@/dev/sampleBoard")).createSampleBoard(),
   edgeCases: async () =>
     (await import("@/dev/sampleBoard")).createEdgeCaseBoard(),
+  symbols: async () => (await import("@/dev/sampleBoard")).createSymbolBoard(),
   large: async () => createLargeBoard(),
 }
 

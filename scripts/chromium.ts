@@ -14,7 +14,7 @@ export const PHONE_CONTEXT = {
 
 /** Returns the options that launch the Chromium in CHROMIUM_PATH, or else the first one on PATH. */
 export function getLaunchOptions(): LaunchOptions {
-  const directories = (process.env.PATH ?? "").split(path.delimiter)
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter)
   const candidates = directories.flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   )

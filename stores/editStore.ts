@@ -88,7 +88,7 @@ export function createEditStore({
       removeRecords: (records: BoardRecords) => BoardRecords,
     ): Promise<void> {
       let deletion: Deletion | undefined
-      const isCommitted = await commitChange(
+      await commitChange(
         (recordsBefore) => {
           const recordsAfter = removeRecords(recordsBefore)
           // A repeated request finds nothing to delete and must keep the first one's Undo.
@@ -98,9 +98,8 @@ export function createEditStore({
           deletion = { name, recordsBefore, recordsAfter }
           return recordsAfter
         },
-        { isUndoable: true },
+        { isUndoable: true, onCommit: () => deletion && offerUndo(deletion) },
       )
-      if (isCommitted && deletion) offerUndo(deletion)
     }
 
     async function restoreDeletedRecords(

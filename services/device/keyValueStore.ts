@@ -1,8 +1,7 @@
-import type { MMKV } from "react-native-mmkv"
-
+import type { MmkvStorage } from "@/services/device/mmkv"
 import type { KeyValueStore } from "@/services/keyValueStore"
 
-export function createDeviceKeyValueStore(mmkv: MMKV): KeyValueStore {
+export function createDeviceKeyValueStore(mmkv: MmkvStorage): KeyValueStore {
   return {
     getValue: (key) => mmkv.getString(key) ?? null,
     setValue(key, value) {
