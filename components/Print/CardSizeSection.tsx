@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native"
 
 import PagePreview from "@/components/Print/PagePreview"
 import SegmentedControl from "@/components/SegmentedControl"
-import PrintSection from "@/components/Print/PrintSection"
+import Section from "@/components/Settings/Section"
 import Text from "@/components/Text"
 import {
   CARD_SIZES,
@@ -37,7 +37,7 @@ export default function CardSizeSection({
   const { layout, paper } = request
 
   return (
-    <PrintSection icon="scissors" title={t("print.cardSize")}>
+    <Section icon="scissors" title={t("print.cardSize")}>
       <View style={styles.content}>
         <SegmentedControl
           label={t("print.cardSize")}
@@ -72,7 +72,7 @@ export default function CardSizeSection({
           {t("print.cuttingHint")}
         </Text>
       </View>
-    </PrintSection>
+    </Section>
   )
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import CheckboxRow from "@/components/CheckboxRow"
 import CategoryThumbnail from "@/components/Picture/CategoryThumbnail"
-import PrintSection from "@/components/Print/PrintSection"
+import Section from "@/components/Settings/Section"
 import type { CardGroup } from "@/domain/printLayout"
 
 type Props = {
@@ -21,7 +21,7 @@ export default function CategoriesSection({
   const allIds = groups.map(({ category }) => category.id)
 
   return (
-    <PrintSection icon="folder" title={t("print.categories")}>
+    <Section icon="folder" title={t("print.categories")}>
       <CheckboxRow
         title={t("print.allCategories")}
         description={t("print.hiddenCardsHint")}
@@ -44,6 +44,6 @@ export default function CategoriesSection({
           }
         />
       ))}
-    </PrintSection>
+    </Section>
   )
 }
