@@ -65,6 +65,23 @@ export function findByPrefix(
   return [...new Set([...firstNameMatches, ...symbols])]
 }
 
+/** Returns the symbols whose Unicode name contains a form of each of `words`: "traffic lights". */
+export function findByPartialName(
+  index: SymbolIndex,
+  words: string[],
+): SymbolEntry[] {
+  if (words.some((word) => index.stopWords.has(word))) return []
+  const queries = words.map((word): Query => ({
+    combineWith: "OR",
+    queries: listWordForms(word, index.language),
+  }))
+  return queryTextIndex(
+    index,
+    { combineWith: "AND", queries },
+    { fields: ["nameWords"] },
+  ).filter(hasReliableKeywords)
+}
+
 function findByWordForm(
   index: SymbolIndex,
   word: string,

@@ -4,6 +4,7 @@ import {
   findByKeyword,
   findByMisspelling,
   findByName,
+  findByPartialName,
   findByPrefix,
 } from "@/domain/symbols/lookups"
 import type { SymbolIndex } from "@/domain/symbols/symbolIndex"
@@ -41,17 +42,29 @@ function matchSeveralWords(
 ): PhraseMatch | null {
   for (let wordCount = remainingWords.length; wordCount > 1; wordCount--) {
     const words = remainingWords.slice(0, wordCount)
-    const namedSymbols = findByName(index, words)
-    const isHalfTyped =
-      namedSymbols.length === 0 &&
-      wordCount === remainingWords.length &&
-      findByName(index, words.slice(-1)).length === 0
-    const symbols = isHalfTyped
-      ? findByPrefix(index, words.join(" "))
-      : namedSymbols
+    const symbols = findBySeveralWords(
+      index,
+      words,
+      wordCount === remainingWords.length,
+    )
     if (symbols.length > 0) return { words, symbols, isName: true }
   }
   return null
+}
+
+function findBySeveralWords(
+  index: SymbolIndex,
+  words: string[],
+  isQueryEnd: boolean,
+): SymbolEntry[] {
+  const symbols = findByName(index, words)
+  if (symbols.length > 0) return symbols
+  const isHalfTyped =
+    isQueryEnd && findByName(index, words.slice(-1)).length === 0
+  return [
+    ...(isHalfTyped ? findByPrefix(index, words.join(" ")) : []),
+    ...findByPartialName(index, words),
+  ]
 }
 
 function matchFirstWord(
