@@ -1,8 +1,9 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { Pressable, StyleSheet } from "react-native"
 
 import { BUTTON_COLORS } from "@/components/Button"
+import ScrollingRadioGroup from "@/components/Symbols/ScrollingRadioGroup"
 import Text from "@/components/Text"
 import { SYMBOL_GROUPS, type SymbolGroup } from "@/domain/symbols/groups"
 import {
@@ -26,57 +27,36 @@ export default function GroupChips({
   const { colors } = useTheme()
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      <View
-        role="radiogroup"
-        aria-label={t("symbols.groupsTitle")}
-        style={styles.chips}
-      >
-        {SYMBOL_GROUPS.map((group) => {
-          const isSelected = group === selectedGroup
-          const { background, foreground } =
-            BUTTON_COLORS[isSelected ? "primary" : "neutral"]
-          return (
-            <Pressable
-              key={group}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(group)}
-              style={({ pressed }) => [
-                styles.chip,
-                {
-                  backgroundColor: colors[background],
-                  opacity: pressed ? PRESSED_OPACITY : 1,
-                },
-              ]}
-            >
-              <Text
-                isBold
-                color={foreground}
-                maxFontScale={MAX_FIXED_FONT_SCALE}
-              >
-                {t(`symbols.groups.${group}`)}
-              </Text>
-            </Pressable>
-          )
-        })}
-      </View>
-    </ScrollView>
+    <ScrollingRadioGroup label={t("symbols.groupsTitle")}>
+      {SYMBOL_GROUPS.map((group) => {
+        const isSelected = group === selectedGroup
+        const { background, foreground } =
+          BUTTON_COLORS[isSelected ? "primary" : "neutral"]
+        return (
+          <Pressable
+            key={group}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(group)}
+            style={({ pressed }) => [
+              styles.chip,
+              {
+                backgroundColor: colors[background],
+                opacity: pressed ? PRESSED_OPACITY : 1,
+              },
+            ]}
+          >
+            <Text isBold color={foreground} maxFontScale={MAX_FIXED_FONT_SCALE}>
+              {t(`symbols.groups.${group}`)}
+            </Text>
+          </Pressable>
+        )
+      })}
+    </ScrollingRadioGroup>
   )
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: "row",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 2,
-    paddingBottom: 10,
-  },
   chip: {
     justifyContent: "center",
     minHeight: minTargetSizes.editorControl,

@@ -9,7 +9,7 @@ import { radii, spacing, useTheme } from "@/utils/theme"
 type Props = { status: "hint" | "loading" | "noMatch"; height: number }
 
 /** Two lines at this scale fit the row of the narrowest phone. */
-const MAX_FONT_SCALE = 1.15
+const MAX_FONT_SCALE = 1.1
 
 /** Holds the space of the suggestions while there are none. */
 export default function SuggestionStatus({ status, height }: Props): ReactNode {

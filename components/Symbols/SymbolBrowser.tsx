@@ -6,13 +6,16 @@ import Button from "@/components/Button"
 import EmptyState from "@/components/EmptyState"
 import GroupChips from "@/components/Symbols/GroupChips"
 import SearchField from "@/components/Symbols/SearchField"
-import SkinToneControl from "@/components/Symbols/SkinToneControl"
+import SkinToneOptions from "@/components/Symbols/SkinToneOptions"
+import SymbolButton from "@/components/Symbols/SymbolButton"
 import SymbolGrid from "@/components/Symbols/SymbolGrid"
+import { useSkinTone } from "@/components/Symbols/symbolHooks"
 import { useContentSize } from "@/components/useContentSize"
 import type { SymbolGroup } from "@/domain/symbols/groups"
+import { SKIN_TONE_SAMPLE_ID, type SkinTone } from "@/domain/symbols/skinTones"
 import type { SymbolSet } from "@/domain/symbols/symbolSet"
 import { normalizeText } from "@/domain/text"
-import { spacing } from "@/utils/theme"
+import { minTargetSizes, spacing } from "@/utils/theme"
 import { useAnnouncement } from "@/utils/useAnnouncement"
 
 type Props = { symbolSet: SymbolSet; onSelect(svgText: string): void }
@@ -26,6 +29,8 @@ export default function SymbolBrowser({
 }: Props): ReactNode {
   const { t } = useTranslation()
   const { width, height } = useContentSize()
+  const [skinTone, setSkinTone] = useSkinTone()
+  const [areSkinTonesShown, setAreSkinTonesShown] = useState(false)
   const [group, setGroup] = useState<SymbolGroup>("core")
   const [typedQuery, setTypedQuery] = useState("")
   const query = useDeferredValue(normalizeText(typedQuery))
@@ -44,17 +49,36 @@ export default function SymbolBrowser({
     setTypedQuery("")
   }
 
+  function selectSkinTone(nextSkinTone: SkinTone): void {
+    setSkinTone(nextSkinTone)
+    setAreSkinTonesShown(false)
+  }
+
   return (
     <>
       <View style={isSingleRow && styles.singleRow}>
         <View style={[styles.searchRow, isSingleRow && styles.narrowSearchRow]}>
           <SearchField query={typedQuery} onChange={setTypedQuery} />
-          <SkinToneControl symbolSet={symbolSet} />
+          <SymbolButton
+            label={t("symbols.skinTone")}
+            svgText={symbolSet.buildSvgText(SKIN_TONE_SAMPLE_ID, skinTone)}
+            size={minTargetSizes.communicatorControl}
+            isSelected={areSkinTonesShown}
+            onPress={() => setAreSkinTonesShown(!areSkinTonesShown)}
+          />
         </View>
-        <GroupChips
-          selectedGroup={isSearching ? null : group}
-          onSelect={selectGroup}
-        />
+        {areSkinTonesShown ? (
+          <SkinToneOptions
+            symbolSet={symbolSet}
+            selectedSkinTone={skinTone}
+            onSelect={selectSkinTone}
+          />
+        ) : (
+          <GroupChips
+            selectedGroup={isSearching ? null : group}
+            onSelect={selectGroup}
+          />
+        )}
       </View>
       {symbols.length > 0 ? (
         <SymbolGrid

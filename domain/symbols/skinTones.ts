@@ -10,6 +10,9 @@ export const SKIN_TONES = [
 
 export type SkinTone = (typeof SKIN_TONES)[number]
 
+/** The symbol that illustrates a skin tone. */
+export const SKIN_TONE_SAMPLE_ID = "raised-hand"
+
 export function parseSkinTone(value: string | null): SkinTone {
   return SKIN_TONES.find((skinTone) => skinTone === value) ?? "default"
 }
