@@ -1,15 +1,55 @@
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 
 import type { EditScreenProps } from "@/app/routes"
+import { useBackPressInterceptor } from "@/app/useBackPressInterceptor"
+import TransferFlow from "@/components/Backup/TransferFlow"
+import TransferOutcome from "@/components/Backup/TransferOutcome"
+import Button from "@/components/Button"
 import EditorScreen from "@/components/EditorScreen"
+import EmptyState from "@/components/EmptyState"
+import ScrollBody from "@/components/ScrollBody"
+import { useTransfer } from "@/stores/backup/transferStore"
+import { MAX_FIXED_FONT_SCALE } from "@/utils/typography"
+import { useLanguage } from "@/utils/useLanguage"
 
 export default function ImportBoardsScreen({
   navigation,
-  route,
 }: EditScreenProps<"ImportBoards">): ReactNode {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const transfer = useTransfer()
+  useBackPressInterceptor("contents" in transfer.step, transfer.closeFile)
+
   return (
-    <EditorScreen title={route.name} onBack={navigation.goBack}>
-      {null}
-    </EditorScreen>
+    <TransferFlow
+      transfer={transfer}
+      onShowCategories={() => navigation.popTo("EditCategories")}
+    >
+      <EditorScreen
+        title={t("backup.importBoards")}
+        onBack={navigation.goBack}
+        footer={
+          <Button
+            isLarge
+            icon="folder"
+            maxFontScale={MAX_FIXED_FONT_SCALE}
+            label={t("backup.import.chooseFile")}
+            isBusy={transfer.operation === "open"}
+            onPress={() => transfer.openFile("import", language)}
+          />
+        }
+      >
+        {/* The key scrolls a new error into view. */}
+        <ScrollBody key={transfer.error}>
+          <TransferOutcome transfer={transfer} />
+          <EmptyState
+            icon="download"
+            title={t("backup.import.introTitle")}
+            message={t("backup.import.introMessage")}
+          />
+        </ScrollBody>
+      </EditorScreen>
+    </TransferFlow>
   )
 }
