@@ -43,7 +43,12 @@ export function createDeviceSpeech(): Speech {
   }
 
   function handleFailure(request: SpeechRequest): void {
-    if (request.isRetry) return abortRequest("failed")
+    if (request.isRetry) {
+      abortRequest("failed")
+      // The query tells `recoverEngine` whether the engine has been shut down.
+      voices().catch(() => {})
+      return
+    }
     const options = { ...request.options, voiceId: null }
     startUtterance({ ...request, options, isRetry: true })
   }

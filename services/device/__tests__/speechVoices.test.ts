@@ -147,6 +147,18 @@ test("recovery reloads the app once after Android has shut the engine down", asy
   )
 })
 
+test("a failed utterance also reveals an engine that has been shut down", async () => {
+  await speakAfterVoiceQuery()
+  engine.getAvailableVoicesAsync.mockRejectedValue(new Error("not bound"))
+  await jest.runAllTimersAsync()
+
+  speech.recoverEngine()
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(
+    Platform.select({ android: 1, ios: 0 }),
+  )
+})
+
 test("recovery does not reload for an engine that has never answered", async () => {
   await failVoiceQuery()
 
