@@ -2,12 +2,18 @@ import "react-native-get-random-values"
 
 import { registerRootComponent } from "expo"
 import { useEffect, useState, type ReactNode } from "react"
+import { Platform } from "react-native"
 
 import AppRoot from "@/app/AppRoot"
 import { createBrowserServices } from "@/dev/browserServices"
 import type { Services } from "@/services/services"
 
-const servicesPromise = createBrowserServices()
+const servicesPromise =
+  Platform.OS === "web"
+    ? createBrowserServices()
+    : import("@/dev/expoGoServices").then((module) =>
+        module.createExpoGoServices(),
+      )
 
 function DevApp(): ReactNode {
   const [services, setServices] = useState<Services | null>(null)
