@@ -8,9 +8,8 @@ import EmptyState from "@/components/EmptyState"
 import Notice from "@/components/Notice"
 import CardSizeSection from "@/components/Print/CardSizeSection"
 import CategoriesSection from "@/components/Print/CategoriesSection"
-import PrintJobDialog from "@/components/Print/PrintJobDialog"
+import PrintButton from "@/components/Print/PrintButton"
 import PrintSummary from "@/components/Print/PrintSummary"
-import { usePrintJob } from "@/components/Print/usePrintJob"
 import ScrollBody from "@/components/ScrollBody"
 import {
   CARD_LAYOUTS,
@@ -22,7 +21,6 @@ import {
 } from "@/domain/printLayout"
 import { useServices } from "@/stores/appContext"
 import { useRecordsState } from "@/stores/recordsHooks"
-import { MAX_FIXED_FONT_SCALE } from "@/utils/typography"
 
 export default function PrintScreen({
   navigation,
@@ -34,7 +32,6 @@ export default function PrintScreen({
     groups.map(({ category }) => category.id),
   )
   const [cardSize, setCardSize] = useState<CardSize>("medium")
-  const { job, startJob, resetJob } = usePrintJob()
 
   if (groups.length === 0) {
     return (
@@ -69,15 +66,7 @@ export default function PrintScreen({
       footer={
         <>
           <PrintSummary pages={pages} />
-          <Button
-            isLarge
-            icon="printer"
-            maxFontScale={MAX_FIXED_FONT_SCALE}
-            label={t("print.action")}
-            isDisabled={pages.length === 0}
-            isBusy={job.status === "loading" || job.status === "printing"}
-            onPress={() => void startJob(request)}
-          />
+          <PrintButton request={request} />
         </>
       }
     >
@@ -100,7 +89,6 @@ export default function PrintScreen({
           message={t("print.pdfHint")}
         />
       </ScrollBody>
-      <PrintJobDialog job={job} onDismiss={resetJob} />
     </EditorScreen>
   )
 }

@@ -24,7 +24,7 @@ type Props = {
   onChange(cardSize: CardSize): void
 }
 
-const MIN_DETAILS_WIDTH = 105
+const MIN_DETAILS_WIDTH = 125
 
 export default function CardSizeSection({
   cardSize,

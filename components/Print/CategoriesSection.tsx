@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import CheckboxRow from "@/components/CheckboxRow"
 import CategoryThumbnail from "@/components/Picture/CategoryThumbnail"
 import Section from "@/components/Settings/Section"
+import { useIsNarrowerThan } from "@/components/Settings/useIsNarrowerThan"
 import type { CardGroup } from "@/domain/printLayout"
 
 type Props = {
@@ -12,12 +13,15 @@ type Props = {
   onChange(selectedIds: readonly string[]): void
 }
 
+const MIN_WIDTH_FOR_THUMBNAIL = 300
+
 export default function CategoriesSection({
   groups,
   selectedIds,
   onChange,
 }: Props): ReactNode {
   const { t } = useTranslation()
+  const hasThumbnail = !useIsNarrowerThan(MIN_WIDTH_FOR_THUMBNAIL)
   const allIds = groups.map(({ category }) => category.id)
 
   return (
@@ -31,7 +35,9 @@ export default function CategoriesSection({
       {groups.map(({ category, cards }) => (
         <CheckboxRow
           key={category.id}
-          leading={<CategoryThumbnail category={category} size={48} />}
+          leading={
+            hasThumbnail && <CategoryThumbnail category={category} size={48} />
+          }
           title={category.name}
           description={t("common.cardCount", { count: cards.length })}
           isChecked={selectedIds.includes(category.id)}

@@ -12,7 +12,7 @@ import {
 } from "@/domain/printLayout"
 import { LIGHT_THEME, ThemeContext, useTheme } from "@/utils/theme"
 
-const DP_PER_MM = 0.6
+const DP_PER_MM = 0.5
 
 /** A miniature of the first page of `request`. Outlines mark the slots that have no card. */
 export default function PagePreview({
