@@ -1,7 +1,7 @@
 import type { Rectangle } from "@/domain/geometry"
 import { clampNumber } from "@/domain/numberRange"
 
-export type MenuLayout = {
+type MenuLayout = {
   x: number
   width: number
   /** The window position of the point that lies `pivotFraction` down the menu. */
