@@ -40,7 +40,7 @@ export default function BackupScreen({
               status={transfer.backupStatus}
               isBusy={operation === "backup"}
               onSave={() =>
-                transfer.shareBackup({
+                transfer.startBackup({
                   locale: language,
                   categoryColors: LIGHT_THEME.categoryColors,
                 })

@@ -13,6 +13,7 @@ import {
 } from "@/stores/backup/backupStatus"
 import { useRecordsState } from "@/stores/recordsHooks"
 import { radii, spacing, useTheme } from "@/utils/theme"
+import { MAX_FIXED_FONT_SCALE } from "@/utils/typography"
 
 const BADGES = {
   empty: {
@@ -84,6 +85,7 @@ export default function BackupStatusCard({
         <Button
           isLarge
           icon="share"
+          maxFontScale={MAX_FIXED_FONT_SCALE}
           label={t("backup.saveBackup")}
           isBusy={isBusy}
           isDisabled={state === "empty"}

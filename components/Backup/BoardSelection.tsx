@@ -13,6 +13,7 @@ import type { FileContents, RestoreRefusal } from "@/stores/backup/inspectFile"
 import type { TransferState } from "@/stores/backup/transferStore"
 import { spacing } from "@/utils/theme"
 import { MAX_FIXED_FONT_SCALE } from "@/utils/typography"
+import { useAnnouncement } from "@/utils/useAnnouncement"
 
 type Props = {
   contents: FileContents
@@ -29,6 +30,7 @@ export default function BoardSelection({
   const { t } = useTranslation()
   const [selectedBoards, setSelectedBoards] = useState(() => new Set(boards))
   const selectedCount = selectedBoards.size
+  useAnnouncement(t("backup.import.found", { count: boards.length }))
 
   function setBoardSelected(board: BoardSummary, isSelected: boolean): void {
     setSelectedBoards((previousBoards) => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import ResultNotice from "@/components/Backup/ResultNotice"
+import AnnouncedNotice from "@/components/Backup/AnnouncedNotice"
 import Button from "@/components/Button"
 import EditorScreen from "@/components/EditorScreen"
 import Row from "@/components/Row"
@@ -49,7 +49,8 @@ export default function ImportReport({ summary, onClose }: Props): ReactNode {
       }
     >
       <ScrollBody>
-        <ResultNotice
+        <AnnouncedNotice
+          icon="check-circle"
           title={t("backup.import.doneTitle")}
           message={t("backup.import.doneMessage")}
         />

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
+import AnnouncedNotice from "@/components/Backup/AnnouncedNotice"
 import RecordsSummaryRow from "@/components/Backup/RecordsSummaryRow"
 import TransferErrorNotice from "@/components/Backup/TransferErrorNotice"
 import Button from "@/components/Button"
 import EditorScreen from "@/components/EditorScreen"
-import Notice from "@/components/Notice"
 import Row from "@/components/Row"
 import ScrollBody from "@/components/ScrollBody"
 import Section from "@/components/Settings/Section"
@@ -50,8 +50,7 @@ export default function RestoreReview({
       {/* The key scrolls a new error into view. */}
       <ScrollBody key={transfer.error}>
         <TransferErrorNotice error={transfer.error} />
-        <Notice
-          variant="info"
+        <AnnouncedNotice
           icon={isDestructive ? "alert-triangle" : "info"}
           title={t("backup.restore.question")}
           message={t(

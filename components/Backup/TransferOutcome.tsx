@@ -1,14 +1,14 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import ResultNotice from "@/components/Backup/ResultNotice"
+import AnnouncedNotice from "@/components/Backup/AnnouncedNotice"
 import TransferErrorNotice from "@/components/Backup/TransferErrorNotice"
 import Notice from "@/components/Notice"
 import type { TransferState } from "@/stores/backup/transferStore"
 
 /** The error or the result of the last operation. */
 export default function TransferOutcome({
-  transfer: { step, error },
+  transfer: { step, error, revertBackupStatus },
 }: {
   transfer: TransferState
 }): ReactNode {
@@ -18,10 +18,13 @@ export default function TransferOutcome({
   if (step.name === "shared") {
     return (
       <>
-        <ResultNotice
-          icon="info"
+        <AnnouncedNotice
           title={t("backup.shared.title")}
           message={t("backup.shared.message")}
+          action={{
+            label: t("backup.shared.notSaved"),
+            onPress: revertBackupStatus,
+          }}
         />
         {step.missingFileCount > 0 && (
           <Notice
@@ -37,7 +40,8 @@ export default function TransferOutcome({
   if (step.name === "restored") {
     return (
       <>
-        <ResultNotice
+        <AnnouncedNotice
+          icon="check-circle"
           title={t("backup.restore.doneTitle")}
           message={t("backup.restore.doneMessage")}
         />

@@ -92,7 +92,10 @@ export const EMPTY_MANIFEST: ManifestDocument = v.parse(manifestSchema, {})
 
 function decodeText(bytes: Uint8Array): string {
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes)
+    // With `stream`, a file that ends inside a character fails as truncated JSON instead.
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, {
+      stream: true,
+    })
   } catch (cause) {
     throw new TransferError("notUtf8", { cause })
   }

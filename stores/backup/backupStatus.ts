@@ -31,11 +31,9 @@ export function loadBackupStatus(
 
 export function saveBackupStatus(
   keyValueStore: KeyValueStore,
-  createdAt: string,
-  records: BoardRecords,
+  status: BackupStatus | null,
 ): void {
-  keyValueStore.setValue(
-    STATUS_KEY,
-    `${createdAt}|${computeRecordsChecksum(records)}`,
-  )
+  if (status === null) keyValueStore.removeValue(STATUS_KEY)
+  else
+    keyValueStore.setValue(STATUS_KEY, `${status.createdAt}|${status.checksum}`)
 }

@@ -13,11 +13,7 @@ import {
   type ManifestDocument,
   type MediaKind,
 } from "@/domain/openBoard/schema"
-import {
-  catchDamage,
-  TransferError,
-  type TransferErrorCode,
-} from "@/domain/openBoard/transferError"
+import { catchDamage, TransferError } from "@/domain/openBoard/transferError"
 import {
   findEntryKey,
   openBoardArchive,
@@ -109,17 +105,6 @@ function getRestoreRefusal(
   return version === BACKUP_VERSION && unreadableBoardCount === 0
     ? null
     : "damagedBackup"
-}
-
-/** Returns the reason why `contents` have no board to import. */
-export function getEmptyFileError({
-  archive,
-  emptyBoardCount,
-  unreadableBoardCount,
-}: FileContents): TransferErrorCode {
-  if (unreadableBoardCount > 0)
-    return archive.isZip ? "damagedFile" : "notBoardFile"
-  return emptyBoardCount > 0 ? "noCards" : "noBoards"
 }
 
 /** Reads the boards of `file` one at a time, and no picture or sound. */

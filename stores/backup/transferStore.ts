@@ -4,7 +4,6 @@ import { createStore, useStore, type StoreApi } from "zustand"
 import type { Language } from "@/domain/languages"
 import type { BackupInput } from "@/domain/openBoard/backupMapping"
 import type { BoardSummary } from "@/domain/openBoard/boardList"
-import type { Backup } from "@/domain/openBoard/restoreMapping"
 import {
   TransferError,
   type TransferErrorCode,
@@ -12,45 +11,36 @@ import {
 import type { PickedFile } from "@/services/fileTransfer"
 import { useAppContext, type AppContextValue } from "@/stores/appContext"
 import {
+  computeRecordsChecksum,
   loadBackupStatus,
   saveBackupStatus,
   type BackupStatus,
 } from "@/stores/backup/backupStatus"
-import {
-  importCategories,
-  type ImportSummary,
-} from "@/stores/backup/importCategories"
-import {
-  getEmptyFileError,
-  inspectFile,
-  type FileContents,
-  type RestoreRefusal,
-} from "@/stores/backup/inspectFile"
+import { importCategories } from "@/stores/backup/importCategories"
+import { inspectFile } from "@/stores/backup/inspectFile"
 import { restoreBackup } from "@/stores/backup/restoreBackup"
+import { shareBackup } from "@/stores/backup/shareBackup"
 import { createTask, type Task } from "@/stores/backup/task"
-import { buildBackupFileName, writeBackup } from "@/stores/backup/writeBackup"
+import {
+  getReviewStep,
+  type FilePurpose,
+  type TransferStep,
+} from "@/stores/backup/transferStep"
 
 type Operation = "backup" | "open" | "restore" | "import"
-type FilePurpose = "restore" | "import"
-
-export type TransferStep =
-  | { name: "start" }
-  | { name: "shared"; missingFileCount: number }
-  | { name: "confirmRestore"; contents: FileContents; backup: Backup }
-  | { name: "restored"; skippedFileCount: number }
-  | { name: "selectBoards"; contents: FileContents; refusal?: RestoreRefusal }
-  | { name: "imported"; summary: ImportSummary }
 
 export type TransferState = {
   step: TransferStep
-  /** The running operation. It is also set while the picker or the share sheet is open. */
+  /** The running operation. It outlasts the share sheet, which iOS would close with the progress dialog. */
   operation: Operation | null
   /** From 0 to 1. null until the operation has run long enough to show it. */
   progress: number | null
   error: Exclude<TransferErrorCode, "cancelled"> | null
   backupStatus: BackupStatus | null
   refreshBackupStatus(): void
-  shareBackup(options: Pick<BackupInput, "locale" | "categoryColors">): void
+  startBackup(options: Pick<BackupInput, "locale" | "categoryColors">): void
+  /** The share sheet does not report whether the file was saved, so the user can say that it was not. */
+  revertBackupStatus(): void
   openFile(purpose: FilePurpose, language: Language): void
   switchToRestore(): void
   startRestore(skipsDamagedMedia: boolean): void
@@ -60,31 +50,22 @@ export type TransferState = {
   closeFile(): void
 }
 
-/** A file that cannot be restored is offered for import, so that nothing usable is refused. */
-function getReviewStep(
-  contents: FileContents,
-  purpose: FilePurpose,
-): TransferStep {
-  const { backup, boards } = contents
-  if (purpose === "restore" && typeof backup !== "string")
-    return { name: "confirmRestore", contents, backup }
-  if (boards.length === 0) throw new TransferError(getEmptyFileError(contents))
-  const refusal =
-    purpose === "restore" && typeof backup === "string" ? backup : undefined
-  return { name: "selectBoards", contents, refusal }
-}
-
 function createTransferStore(
   context: AppContextValue,
 ): StoreApi<TransferState> {
   const { recordsStore, services } = context
-  const { boardStore, fileTransfer, keyValueStore, system } = services
+  const { fileTransfer, keyValueStore, system } = services
   let abortController: AbortController | undefined
   let pickedFile: PickedFile | null = null
 
   function discardPickedFile(): void {
     pickedFile?.discard()
     pickedFile = null
+  }
+
+  function markAsBackedUp(createdAt: string): void {
+    const checksum = computeRecordsChecksum(recordsStore.getState().records)
+    saveBackupStatus(keyValueStore, { createdAt, checksum })
   }
 
   return createStore<TransferState>((set, get) => {
@@ -120,28 +101,24 @@ function createTransferStore(
       backupStatus: loadBackupStatus(keyValueStore),
       refreshBackupStatus: () =>
         set({ backupStatus: loadBackupStatus(keyValueStore) }),
-      shareBackup(options) {
+      startBackup(options) {
         void runOperation("backup", async (task) => {
-          const { records } = recordsStore.getState()
-          const date = new Date()
-          const createdAt = date.toISOString()
-          const file = fileTransfer.createFile(buildBackupFileName(date))
-          try {
-            const missingFileCount = await writeBackup(
-              boardStore,
-              { ...options, records, createdAt },
-              file,
-              task,
-            )
-            // The progress dialog stays open: iOS closes a share sheet with the modal that presents it.
-            await file.share()
-            saveBackupStatus(keyValueStore, createdAt, records)
-            return { name: "shared", missingFileCount }
-          } catch (error) {
-            file.discard()
-            throw error
+          const input = {
+            ...options,
+            records: recordsStore.getState().records,
+            createdAt: new Date().toISOString(),
           }
+          const missingFileCount = await shareBackup(services, input, task)
+          const previousStatus = get().backupStatus
+          markAsBackedUp(input.createdAt)
+          return { name: "shared", missingFileCount, previousStatus }
         })
+      },
+      revertBackupStatus() {
+        const { step } = get()
+        if (step.name !== "shared") return
+        saveBackupStatus(keyValueStore, step.previousStatus)
+        set({ step: { name: "start" }, backupStatus: step.previousStatus })
       },
       openFile(purpose, language) {
         void runOperation("open", async (task) => {
@@ -176,12 +153,7 @@ function createTransferStore(
             request,
             task,
           )
-          if (skippedFileCount === 0)
-            saveBackupStatus(
-              keyValueStore,
-              backup.createdAt,
-              recordsStore.getState().records,
-            )
+          if (skippedFileCount === 0) markAsBackedUp(backup.createdAt)
           return { name: "restored", skippedFileCount }
         })
       },

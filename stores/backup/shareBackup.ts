@@ -15,6 +15,7 @@ import { TransferError } from "@/domain/openBoard/transferError"
 import { listFileNames } from "@/domain/records"
 import type { BoardStore } from "@/services/boardStore"
 import type { OutgoingFile } from "@/services/fileTransfer"
+import type { Services } from "@/services/services"
 import { createZipWriter } from "@/services/zip/zipWriter"
 import type { Task } from "@/stores/backup/task"
 
@@ -25,13 +26,12 @@ const FALLBACK_IMAGE_SIZE = {
 }
 
 /** Returns a name with the local date, such as "Showsay-2027-01-31.obz". */
-export function buildBackupFileName(date: Date): string {
+function buildBackupFileName(date: Date): string {
   const dateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()]
   return `Showsay-${dateParts.map((part) => String(part).padStart(2, "0")).join("-")}.obz`
 }
 
-/** Writes an .obz archive to `file`. Resolves with the number of referenced files that are missing. */
-export async function writeBackup(
+async function writeArchive(
   boardStore: BoardStore,
   input: Omit<BackupInput, "media">,
   file: OutgoingFile,
@@ -77,4 +77,23 @@ export async function writeBackup(
   }
   zipWriter.finish()
   return fileNames.length - media.images.size - media.sounds.size
+}
+
+/** Writes an .obz archive and shares it. Resolves with the number of referenced files that are missing. */
+export async function shareBackup(
+  { boardStore, fileTransfer }: Pick<Services, "boardStore" | "fileTransfer">,
+  input: Omit<BackupInput, "media">,
+  task: Task,
+): Promise<number> {
+  const file = fileTransfer.createFile(
+    buildBackupFileName(new Date(input.createdAt)),
+  )
+  try {
+    const missingFileCount = await writeArchive(boardStore, input, file, task)
+    await file.share()
+    return missingFileCount
+  } catch (error) {
+    file.discard()
+    throw error
+  }
 }
