@@ -7,12 +7,7 @@ import {
   buildFoodRecords,
   buildRecords,
 } from "@/test/builders"
-import {
-  advanceTime,
-  getButton,
-  pressButton,
-  queryButton,
-} from "@/test/interactions"
+import { getButton, pressButton, queryButton } from "@/test/interactions"
 import {
   buildBoard,
   buildObf,

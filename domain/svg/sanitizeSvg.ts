@@ -13,6 +13,7 @@ import { parseStylesheet } from "@/domain/svg/styles"
 const MAX_SVG_BYTES = 1_000_000
 const SVG_NAMESPACE = "http://www.w3.org/2000/svg"
 const ENTITY_DECLARATION = /<!ENTITY\s+([\w.-]+)\s+"([^"<]*)"/g
+const EMBEDDED_BITMAP = /href=["']data:/
 const PIXELS_PER_UNIT: Record<string, number> = {
   "": 1,
   px: 1,
@@ -80,6 +81,8 @@ function serializeNode(node: SvgElement | string): string {
 }
 
 function sanitizeDocument(text: string): string | null {
+  // Without its bitmap the rest of the drawing could mean something else.
+  if (EMBEDDED_BITMAP.test(text)) return null
   const source = parseRootElement(text)
   if (source === null || getElementName(source) !== "svg") return null
   const root = sanitizeElement(source, parseStylesheet(collectCssText(source)))

@@ -141,6 +141,7 @@ test.each([
     "an external entity",
     `<!DOCTYPE svg [<!ENTITY a SYSTEM "${URL}">]>${wrapInSvg("<text>&a;</text>")}`,
   ],
+  ["a bitmap", wrapInSvg(`${SHAPE}<image href="data:image/png;base64,"/>`)],
   ["a use cycle", wrapInSvg(`<g id="a">${SHAPE}<use href="#a"/></g>`)],
   [
     "a clip path cycle",
