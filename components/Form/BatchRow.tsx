@@ -89,6 +89,7 @@ export default function BatchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  input: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: "row", gap: spacing.md },
+  // A fixed offset keeps the field beside its photo, however long the error below it is.
+  input: { flex: 1, gap: spacing.xs, paddingTop: spacing.md },
 })

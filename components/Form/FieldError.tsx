@@ -15,7 +15,7 @@ export default function FieldError({
   useAnnouncement(message)
 
   return (
-    <ErrorAnchor>
+    <ErrorAnchor scope="field">
       <View style={styles.row}>
         <Icon name="alert-circle" size={20} color="error" />
         <Text role="alert" isBold color="error" style={styles.message}>

@@ -7,22 +7,28 @@ import {
 
 import { ErrorScrollContext } from "@/components/Form/ErrorAnchor"
 import type { FormState } from "@/components/Form/useForm"
+import { useContentSize } from "@/components/useContentSize"
 import { spacing } from "@/utils/theme"
 
 type Props = { form: FormState; children: ReactNode }
 
 /** From the caret to the keyboard: the rest of the field and the symbol suggestions below it. */
 const KEYBOARD_CLEARANCE = 112
+/** On a phone in landscape, only the field itself fits between the header and the keyboard. */
+const COMPACT_KEYBOARD_CLEARANCE = 24
+const MIN_HEIGHT_FOR_FULL_CLEARANCE = 480
 
 /** The scrolling content of a form. It keeps the focused field, or the first error of a failure, in view. */
 export default function FormBody({
-  form: { status, failureCount },
+  form: { status, error, failureCount },
   children,
 }: Props): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
   const contentRef = useRef<View>(null)
   const viewportHeightRef = useRef(0)
   const handledFailureCountRef = useRef(failureCount)
+  const isCompact = useContentSize().height < MIN_HEIGHT_FOR_FULL_CLEARANCE
+  const scope = error === null ? "field" : "form"
 
   function scrollToError(errorView: View): void {
     const isHandled = handledFailureCountRef.current === failureCount
@@ -41,7 +47,7 @@ export default function FormBody({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={isCompact ? COMPACT_KEYBOARD_CLEARANCE : KEYBOARD_CLEARANCE}
       disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
@@ -54,7 +60,7 @@ export default function FormBody({
         collapsable={false}
         style={[styles.content, status !== "editing" && styles.locked]}
       >
-        <ErrorScrollContext value={{ failureCount, scrollToError }}>
+        <ErrorScrollContext value={{ scope, scrollToError }}>
           {children}
         </ErrorScrollContext>
       </View>

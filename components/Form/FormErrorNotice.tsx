@@ -30,7 +30,7 @@ export default function FormErrorNotice({
   const isCameraError = code === "cameraDenied" || code === "cameraUnavailable"
 
   return (
-    <ErrorAnchor>
+    <ErrorAnchor scope="form">
       <Notice
         variant="error"
         icon={isCameraError ? "camera-off" : undefined}
