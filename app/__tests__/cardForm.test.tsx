@@ -4,14 +4,11 @@ import { buildCard, buildCategory, buildFoodRecords } from "@/test/builders"
 import { selectDropdownOption } from "@/test/dropdown"
 import { findCard, openForm, saveForm, typeText } from "@/test/forms"
 import { getButton, pressButton } from "@/test/interactions"
+import { getSwitch } from "@/test/settingsScreen"
 
 const NEW_CARD = ["Food", "Add card"]
 const EDIT_APPLE = ["Food", "Edit Apple"]
 const TWO_CATEGORIES = [buildCategory("Food"), buildCategory("Play")]
-
-function getSwitch(name: string) {
-  return screen.getByRole("switch", { name })
-}
 
 function getPreview() {
   return within(screen.getByRole("img", { name: /^Preview/ }))
