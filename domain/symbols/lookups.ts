@@ -38,10 +38,18 @@ export function findByName(index: SymbolIndex, words: string[]): SymbolEntry[] {
       ? listPhraseForms(words, index.language)
       : [words.join(" ")]
   // The last key finds a compound that was typed with a space: "tooth brush".
-  const symbols = [...keys, words.join("")]
+  const candidates = [...keys, words.join("")]
     .map((key) => index.symbolsByName.get(key))
-    .find(Boolean)
+    .filter((symbols) => symbols !== undefined)
+  const symbols =
+    candidates.find((candidate) => !candidate.every(isUnlistedSign)) ??
+    candidates[0]
   return sortByRank(symbols ?? [])
+}
+
+/** A sign can have the name of an everyday thing: French "Poissons" is also Pisces. */
+function isUnlistedSign({ group, rank }: SymbolEntry): boolean {
+  return group === "signs" && rank === UNLISTED_RANK
 }
 
 /**

@@ -1,6 +1,10 @@
 import type { SymbolEntry } from "@/domain/symbols/catalog"
 import { parseIdList } from "@/domain/symbols/idList"
-import { findByAnyText, findByKeyword } from "@/domain/symbols/lookups"
+import {
+  findByAnyText,
+  findByKeyword,
+  findByPartialName,
+} from "@/domain/symbols/lookups"
 import { matchPhrase, type PhraseMatch } from "@/domain/symbols/phrase"
 import { getSearchKey, splitWords } from "@/domain/symbols/searchText"
 import type { SymbolIndex } from "@/domain/symbols/symbolIndex"
@@ -66,11 +70,11 @@ function findAlternatives(
   { words, symbols }: PhraseMatch,
 ): SymbolEntry[] {
   const bestGroup = symbols[0]?.group
+  const isInBestGroup = ({ group }: SymbolEntry): boolean => group === bestGroup
   // Faces share keywords across opposite moods: "pain" is on a smiling face.
-  if (bestGroup === "feelings") return []
-  return findByKeyword(index, words.join(" ")).filter(
-    ({ group }) => group === bestGroup,
-  )
+  if (bestGroup === "feelings")
+    return findByPartialName(index, words).filter(isInBestGroup)
+  return findByKeyword(index, words.join(" ")).filter(isInBestGroup)
 }
 
 function splitQuery(query: string): string[] {
