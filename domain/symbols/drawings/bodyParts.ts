@@ -23,14 +23,16 @@ const MOUTH_PATHS: Record<Expression, string> = {
   openMouth: "M-1.5 2.8h3q.6 0 .6.7q-.2 2.1-2.1 2.1t-2.1-2.1q0-.7.6-.7",
 }
 
-function drawEye(x: number): string {
-  return drawGroup({ x, y: 0 }, [
-    drawPath("M-1.3.3c0-1.7 2.6-1.7 2.6 0q0 .3-.3.3h-2q-.3 0-.3-.3", WHITE),
-    drawCircle(0, -0.15, 0.8, DARK_BROWN),
-    drawCircle(0, -0.15, 0.48, BLACK),
-    drawCircle(-0.28, -0.42, 0.18, WHITE),
-  ])
-}
+/** One element draws a part of both eyes, because render time grows with the element count. */
+const EYES = [
+  drawPath(
+    "M-3.6.3c0-1.7 2.6-1.7 2.6 0q0 .3-.3.3h-2q-.3 0-.3-.3M1 .3c0-1.7 2.6-1.7 2.6 0q0 .3-.3.3h-2q-.3 0-.3-.3",
+    WHITE,
+  ),
+  drawLine("M-2.3-.15h.01M2.3-.15h.01", 1.6, DARK_BROWN),
+  drawLine("M-2.3-.15h.01M2.3-.15h.01", 0.96, BLACK),
+  drawLine("M-2.58-.42h.01M2.02-.42h.01", 0.36, WHITE),
+]
 
 /** 13 by 15 units, with its origin between the eyes. */
 export function drawHead(
@@ -53,8 +55,7 @@ export function drawHead(
       skin.base,
     ),
     drawLine(eyebrowPath, 0.5, skin.eyebrow),
-    drawEye(-2.3),
-    drawEye(2.3),
+    ...EYES,
     drawRoundedPath("M0 .8l.45 1.2h-.9z", 0.25, skin.crease),
     drawPath(MOUTH_PATHS[expression], skin.mouth),
   ])
@@ -133,13 +134,6 @@ export function drawFlatHand(skin: SkinColors, placement: Placement): string {
       skin.base,
     ),
     drawLine("M4.4-1.18h2.7M4.5 0h2.9M4.4 1.18h2.1", 0.3, skin.crease),
-  ])
-}
-
-export function drawFist(skin: SkinColors, placement: Placement): string {
-  return drawGroup(placement, [
-    drawRectangle(-0.3, -2.4, 5.6, 4.8, 1.9, skin.base),
-    drawLine("M3.2-1.1h1.8M3.2 0h1.9M3.2 1.1h1.8", 0.35, skin.crease),
   ])
 }
 

@@ -37,7 +37,7 @@ import {
 export const PEOPLE_DRAWINGS: Record<string, (skin: SkinColors) => string[]> = {
   i: (skin) => [
     drawBust(skin, { x: 19, y: 30 }, BLUE),
-    drawLine("M13.5 19.2Q6 18.5 4.2 24q-.7 3.2 2.6 3.6", 4.2, DARK_BLUE),
+    drawLine("M13.5 19.2Q6 18.5 4.2 24q-.7 4 3.8 3.3", 4.2, DARK_BLUE),
     drawPointingHand(skin, { x: 8.8, y: 26.9, scale: 1.35, rotation: -16 }),
   ],
   you: (skin) => [

@@ -15,8 +15,9 @@ export function drawLine(
   pathData: string,
   width: number,
   color: string,
+  fillColor = "none",
 ): string {
-  return `<path fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round" d="${pathData}"/>`
+  return `<path fill="${fillColor}" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round" d="${pathData}"/>`
 }
 
 /** Fills `pathData` and expands it by `radius`, which rounds its corners. */
@@ -25,7 +26,7 @@ export function drawRoundedPath(
   radius: number,
   color: string,
 ): string {
-  return drawPath(pathData, color) + drawLine(pathData, 2 * radius, color)
+  return drawLine(pathData, 2 * radius, color, color)
 }
 
 export function drawCircle(
