@@ -76,6 +76,14 @@ test("announces the number of results", async () => {
   expect(getAnnouncements()).toContain("1 symbol found")
 })
 
+test("keeps the group while a single letter matches nothing", async () => {
+  await openLibrary()
+
+  await searchLibrary("q")
+
+  expect(getButton("help")).toBeOnTheScreen()
+})
+
 test("names a query that has no results", async () => {
   await openLibrary()
 

@@ -30,8 +30,9 @@ export default function GroupChips({
     <ScrollingRadioGroup label={t("symbols.groupsTitle")}>
       {SYMBOL_GROUPS.map((group) => {
         const isSelected = group === selectedGroup
-        const { background, foreground } =
-          BUTTON_COLORS[isSelected ? "primary" : "neutral"]
+        const { background, foreground } = isSelected
+          ? BUTTON_COLORS.primary
+          : BUTTON_COLORS.neutral
         return (
           <Pressable
             key={group}

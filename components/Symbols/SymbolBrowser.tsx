@@ -35,10 +35,10 @@ export default function SymbolBrowser({
   const [typedQuery, setTypedQuery] = useState("")
   const query = useDeferredValue(normalizeText(typedQuery))
 
-  const isSearching = query !== ""
-  const symbols = isSearching
-    ? symbolSet.findSymbols(query)
-    : symbolSet.listGroupSymbols(group)
+  const results = symbolSet.findSymbols(query)
+  // The first letter of a word is too little to report that nothing matches.
+  const isSearching = results.length > 0 || query.length > 1
+  const symbols = isSearching ? results : symbolSet.listGroupSymbols(group)
   const isSingleRow = width > height && height < MIN_HEIGHT_FOR_STACKED_CONTROLS
   useAnnouncement(
     isSearching ? t("symbols.resultCount", { count: symbols.length }) : null,
@@ -82,10 +82,9 @@ export default function SymbolBrowser({
       </View>
       {symbols.length > 0 ? (
         <SymbolGrid
-          // A new list starts at the top.
-          key={`${group}/${query}`}
           symbolSet={symbolSet}
           symbols={symbols}
+          contentKey={`${group}/${query}`}
           hasCaptions={!isSearching && group === "core"}
           onSelect={onSelect}
         />

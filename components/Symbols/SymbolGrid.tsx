@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list"
-import type { ReactElement, ReactNode } from "react"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 
@@ -14,6 +14,8 @@ import { MAX_FIXED_FONT_SCALE, useFontScale } from "@/utils/typography"
 type Props = {
   symbolSet: SymbolSet
   symbols: SymbolEntry[]
+  /** The grid scrolls to the top when this changes. */
+  contentKey: string
   hasCaptions: boolean
   onSelect(svgText: string): void
 }
@@ -26,9 +28,15 @@ const MIN_CAPTIONED_CELL_WIDTH = 98
 export default function SymbolGrid({
   symbolSet,
   symbols,
+  contentKey,
   hasCaptions,
   onSelect,
 }: Props): ReactNode {
+  const listRef = useRef<FlashListRef<SymbolEntry>>(null)
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [contentKey])
+
   const [skinTone] = useSkinTone()
   const keyboardHeight = useKeyboardState((state) => state.height)
   const fontScale = useFontScale(MAX_FIXED_FONT_SCALE)
@@ -55,6 +63,7 @@ export default function SymbolGrid({
 
   return (
     <FlashList
+      ref={listRef}
       data={symbols}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}

@@ -34,7 +34,12 @@ export default function SymbolLibrary({ onSelect, onClose }: Props): ReactNode {
     >
       {/* iOS detaches the views under a full-screen modal, so the root provider misses a rotation. */}
       <SafeAreaProvider onAccessibilityEscape={onClose}>
-        <EditorScreen isFullWidth title={t("symbols.title")} onBack={onClose}>
+        <EditorScreen
+          isModal
+          isFullWidth
+          title={t("symbols.title")}
+          onBack={onClose}
+        >
           {loadState.status === "loading" && (
             <View style={styles.loading}>
               <ActivityIndicator

@@ -3,7 +3,10 @@ import type { Query, SearchOptions } from "minisearch"
 import { UNLISTED_RANK, type SymbolEntry } from "@/domain/symbols/catalog"
 import { hasReliableKeywords } from "@/domain/symbols/keywordReliability"
 import { getSearchKey } from "@/domain/symbols/searchText"
-import type { SymbolIndex } from "@/domain/symbols/symbolIndex"
+import {
+  MAX_NAME_WORD_COUNT,
+  type SymbolIndex,
+} from "@/domain/symbols/symbolIndex"
 import {
   isHeadFinal,
   listPhraseForms,
@@ -78,6 +81,7 @@ export function findByPartialName(
   index: SymbolIndex,
   words: string[],
 ): SymbolEntry[] {
+  if (words.length > MAX_NAME_WORD_COUNT) return []
   if (words.some((word) => index.stopWords.has(word))) return []
   const queries = words.map((word): Query => ({
     combineWith: "OR",
@@ -176,6 +180,6 @@ export function findByAnyText(
   return queryTextIndex(
     index,
     { combineWith: "AND", queries: words },
-    { prefix: true },
+    { prefix: (word) => word.length >= MIN_PREFIX_LENGTH },
   )
 }

@@ -30,7 +30,7 @@ export type SymbolIndex = {
 
 const TERM_SEPARATOR = "|"
 /** One word of a longer name says little about the symbol: "face holding back tears". */
-const MAX_NAME_WORD_COUNT = 3
+export const MAX_NAME_WORD_COUNT = 3
 const SYMBOLS_PER_CHUNK = 60
 
 /** Awaits `yieldControl` between chunks of work, so that the caller can let input events run. */
