@@ -26,6 +26,10 @@ export default function RestoreReview({
   const records = useRecordsState((state) => state.records)
   const isDestructive = records.categories.length > 0
   const hasDamagedMedia = transfer.error === "damagedMedia"
+  const partialRestoreAction = {
+    label: t("backup.restore.confirmPartial"),
+    onPress: () => transfer.startRestore({ skipsDamagedMedia: true }),
+  }
 
   return (
     <EditorScreen
@@ -37,19 +41,19 @@ export default function RestoreReview({
           variant={isDestructive ? "danger" : "primary"}
           icon="rotate-ccw"
           maxFontScale={MAX_FIXED_FONT_SCALE}
-          label={t(
-            hasDamagedMedia
-              ? "backup.restore.confirmPartial"
-              : "backup.restore.confirm",
-          )}
+          label={t("backup.restore.confirm")}
+          isDisabled={hasDamagedMedia}
           isBusy={transfer.operation === "restore"}
-          onPress={() => transfer.startRestore(hasDamagedMedia)}
+          onPress={() => transfer.startRestore({ skipsDamagedMedia: false })}
         />
       }
     >
       {/* The key scrolls a new error into view. */}
       <ScrollBody key={transfer.error}>
-        <TransferErrorNotice error={transfer.error} />
+        <TransferErrorNotice
+          error={transfer.error}
+          action={hasDamagedMedia ? partialRestoreAction : undefined}
+        />
         <AnnouncedNotice
           icon={isDestructive ? "alert-triangle" : "info"}
           title={t("backup.restore.question")}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import type { ComponentProps, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import Notice from "@/components/Notice"
@@ -19,15 +19,20 @@ const LIMIT_VALUES = {
   maxBoardCount: MAX_BOARD_COUNT,
 }
 
+type Props = Pick<TransferState, "error"> &
+  Pick<ComponentProps<typeof Notice>, "action">
+
 export default function TransferErrorNotice({
   error,
-}: Pick<TransferState, "error">): ReactNode {
+  action,
+}: Props): ReactNode {
   const { t } = useTranslation()
 
   if (error === null) return null
   return (
     <Notice
       variant="error"
+      action={action}
       title={t("backup.errorTitle")}
       message={
         error === "readOnly"

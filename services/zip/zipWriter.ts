@@ -6,7 +6,7 @@ import { TransferError } from "@/domain/openBoard/transferError"
 import type { OutgoingFile } from "@/services/fileTransfer"
 import { DEFLATE_METHOD } from "@/services/zip/zipDirectory"
 
-export type ZipWriter = {
+type ZipWriter = {
   addEntry(
     name: string,
     bytes: Uint8Array,

@@ -43,7 +43,7 @@ export type TransferState = {
   revertBackupStatus(): void
   openFile(purpose: FilePurpose, language: Language): void
   switchToRestore(): void
-  startRestore(skipsDamagedMedia: boolean): void
+  startRestore(options: { skipsDamagedMedia: boolean }): void
   startImport(boards: readonly BoardSummary[]): void
   cancelOperation(): void
   /** Cancels the operation, deletes the copy of the picked file and returns to the first step. */
@@ -138,7 +138,7 @@ function createTransferStore(
         if (step.name === "selectBoards")
           set({ step: getReviewStep(step.contents, "restore"), error: null })
       },
-      startRestore(skipsDamagedMedia) {
+      startRestore({ skipsDamagedMedia }) {
         const { step } = get()
         if (step.name !== "confirmRestore") return
         const { contents, backup } = step
