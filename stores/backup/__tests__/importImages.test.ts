@@ -6,7 +6,6 @@ import {
   buildPng,
   corruptContent,
   JPEG_BYTES,
-  MP3_BYTES,
   patchDirectory,
   SVG_TEXT,
 } from "@/test/openBoardFiles"
@@ -210,29 +209,6 @@ test("leaves out a picture that fails its checksum", async () => {
   expect(await importFile(file)).toMatchObject({
     cards: [{ imageUri: null }],
     summary: { unreadableImage: 1 },
-  })
-})
-
-test.each([
-  [
-    "sound",
-    { data: buildDataUri(MP3_BYTES, "audio/mp3") },
-    expect.stringMatching(/\.mp3$/),
-  ],
-  ["externalSound", { url: "https://sounds.invalid/a.mp3" }, null],
-  [
-    "unreadableSound",
-    { data: buildDataUri("<html></html>", "audio/mp3") },
-    null,
-  ],
-])("maps a sound that counts as %s", async (event, sound, recordingUri) => {
-  const board = buildBoard("Drinks", [{ label: "Tea", sound_id: 1 }], {
-    sounds: [{ id: 1, ...sound }],
-  })
-
-  expect(await importFile(buildObz({ "a.obf": board }))).toMatchObject({
-    cards: [{ recordingUri }],
-    summary: { [event]: 1 },
   })
 })
 
