@@ -1,5 +1,5 @@
 import { listFileNames } from "@/domain/records"
-import { parseSequence } from "@/domain/storedBoard"
+import { parseBoard, parseSequence } from "@/domain/storedBoard"
 import { installDiskWithBoard, launchStores } from "@/test/deviceStores"
 import { getFirstHalf, type FakeDisk } from "@/test/fakeDisk"
 import type { Fault } from "@/test/faultInjector"
@@ -11,10 +11,13 @@ export const MMKV_DAMAGE = {
   truncateSlots: (disk: FakeDisk) => disk.editSlots(getFirstHalf),
   alterSlots: (disk: FakeDisk) =>
     disk.editSlots((text) => text.replace('"system"', '"dark"')),
+  /** Drops the last complete write, as MMKV's own recovery can. */
   rollBackSlots({ mmkvValues }: FakeDisk) {
-    const [newestEntry] = [...mmkvValues].sort(
-      ([, first], [, second]) => parseSequence(second) - parseSequence(first),
-    )
+    const [newestEntry] = [...mmkvValues]
+      .filter(([, text]) => parseBoard(text) !== null)
+      .sort(
+        ([, first], [, second]) => parseSequence(second) - parseSequence(first),
+      )
     mmkvValues.delete(newestEntry?.[0])
   },
 }
@@ -58,6 +61,8 @@ export async function createSimulation() {
 
   function applyDamage(damage: RestartCommand["damage"]) {
     if (damage === null || damagedCopy !== null) return
+    // Altered text that still parses can only be detected against a current snapshot.
+    if (damage === "alterSlots" && snapshotModel !== null) return
     damagedCopy = damage === "truncateSnapshot" ? "snapshot" : "mmkv"
     if (damage === "truncateSnapshot") disk.editSnapshots(getFirstHalf)
     else MMKV_DAMAGE[damage](disk)

@@ -57,6 +57,17 @@ test("Undo restores a card that a double tap deleted", async () => {
   })
 })
 
+test("Undo restores the files of the later of two concurrent deletions", async () => {
+  await Promise.all([APPLE, JUICE].map(getEditState().deleteCard))
+
+  await getEditState().undoDeletion()
+
+  expect(readBoardAfterRestart().images).toEqual({
+    ...originalImages,
+    "apple.jpg": undefined,
+  })
+})
+
 test("Undo changes nothing after the OS has purged the trash", async () => {
   await getEditState().deleteCard(JUICE)
   disk.clearCache()
