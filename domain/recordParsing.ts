@@ -27,8 +27,13 @@ export function isFileName(value: unknown): value is string {
   return typeof value === "string" && FILE_NAME_PATTERN.test(value)
 }
 
-const idSchema = v.pipe(v.string(), v.regex(ID_PATTERN))
-const nameSchema = v.pipe(v.string(), v.nonEmpty())
+// These run for every card at launch, where a predicate is cheaper than a valibot pipe.
+const idSchema = v.custom<string>(
+  (value) => typeof value === "string" && ID_PATTERN.test(value),
+)
+const nameSchema = v.custom<string>(
+  (value) => typeof value === "string" && value !== "",
+)
 const fileNameSchema = v.nullable(v.custom<string>(isFileName))
 const commonEntries = {
   id: idSchema,
