@@ -11,7 +11,7 @@ import {
   type LoadStatus,
 } from "@/services/boardStore"
 
-export type MemoryBoardStore = BoardStore & {
+type MemoryBoardStore = BoardStore & {
   records: BoardRecords
   files: Map<string, FileSource>
   trashedFiles: Map<string, FileSource | undefined>

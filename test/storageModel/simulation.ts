@@ -22,7 +22,7 @@ export const MMKV_DAMAGE = {
   },
 }
 
-export type RestartCommand = {
+type RestartCommand = {
   damage: keyof typeof MMKV_DAMAGE | "truncateSnapshot" | null
   isContainerMoved: boolean
 }

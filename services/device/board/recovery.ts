@@ -28,7 +28,7 @@ import {
 import type { Task } from "@/services/device/board/taskQueue"
 import type { MmkvStorage } from "@/services/device/mmkv"
 
-export type WriteState = {
+type WriteState = {
   /** The sequence of the last commit, or 0. */
   sequence: number
   nextSlotKey: SlotKey

@@ -2,7 +2,7 @@
 export type Task = () => void
 
 /** Runs tasks in order. One that throws stays first in the queue, and the next run retries it. */
-export type TaskQueue = {
+type TaskQueue = {
   addTasks(tasks: readonly Task[]): void
   hasTasks(): boolean
   /** Yields to the event loop between batches. Rejects with the error of a task. */
