@@ -14,7 +14,6 @@ import ReorderableGrid, { ITEM_GAP } from "@/components/Edit/ReorderableGrid"
 import EditorScreen from "@/components/EditorScreen"
 import EmptyState from "@/components/EmptyState"
 import { useContentSize } from "@/components/useContentSize"
-import type { Card } from "@/domain/records"
 import { computeTileLayout } from "@/domain/tileLayout"
 import { useEditState } from "@/stores/editStore"
 import { useCards, useCategory } from "@/stores/recordsHooks"
@@ -98,7 +97,7 @@ export default function EditCardsScreen({
         <ReorderableGrid
           items={cards}
           columnCount={columnCount}
-          minItemHeight={tileHeight}
+          itemSize={{ width: tileWidth, height: tileHeight }}
           getName={(card) => card.label}
           onMove={moveCard}
           renderItem={(card, dragHandle) => (

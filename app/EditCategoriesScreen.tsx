@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next"
 import { exitEditMode } from "@/app/exitEditMode"
 import type { EditScreenProps } from "@/app/routes"
 import Button from "@/components/Button"
-import CategoryRow, { CATEGORY_ROW_HEIGHT } from "@/components/Edit/CategoryRow"
+import CategoryRow from "@/components/Edit/CategoryRow"
 import DeleteCategoryDialog from "@/components/Edit/DeleteCategoryDialog"
 import ListActionStatus from "@/components/Edit/ListActionStatus"
 import ReorderableGrid from "@/components/Edit/ReorderableGrid"
+import { useCategoryRowLayout } from "@/components/Edit/useCategoryRowLayout"
 import EditorScreen from "@/components/EditorScreen"
 import EmptyState from "@/components/EmptyState"
 import LoadStatusNotice from "@/components/Storage/LoadStatusNotice"
@@ -26,6 +27,7 @@ export default function EditCategoriesScreen({
   const [categoryToDelete, setCategoryToDelete] = useState<Category | null>(
     null,
   )
+  const rowLayout = useCategoryRowLayout(categories)
   const isEmpty = categories.length === 0
 
   function openNewCategoryForm(): void {
@@ -77,12 +79,13 @@ export default function EditCategoriesScreen({
         <ReorderableGrid
           items={categories}
           columnCount={1}
-          minItemHeight={CATEGORY_ROW_HEIGHT}
+          itemSize={rowLayout.size}
           getName={(category) => category.name}
           onMove={moveCategory}
           renderItem={(category, dragHandle) => (
             <CategoryRow
               category={category}
+              layout={rowLayout}
               dragHandle={dragHandle}
               onOpen={() =>
                 navigation.navigate("EditCards", { categoryId: category.id })

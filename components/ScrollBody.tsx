@@ -10,7 +10,9 @@ export default function ScrollBody({
   children: ReactNode
 }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
   )
 }
 

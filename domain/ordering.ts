@@ -16,6 +16,14 @@ export function getNextSortOrder(siblings: readonly OrderedRecord[]): number {
   )
 }
 
+export function moveId(
+  ids: readonly string[],
+  id: string,
+  targetIndex: number,
+): string[] {
+  return ids.filter((otherId) => otherId !== id).toSpliced(targetIndex, 0, id)
+}
+
 /**
  * Moves the record with `id` to `targetIndex` among `siblings` and renumbers them.
  * Returns `records` with the new `sortOrder` values; unchanged records keep their identity.
@@ -26,10 +34,8 @@ export function moveToIndex<T extends OrderedRecord>(
   id: string,
   targetIndex: number,
 ): T[] {
-  const orderedIds = sortByOrder(siblings)
-    .map((sibling) => sibling.id)
-    .filter((siblingId) => siblingId !== id)
-    .toSpliced(Math.max(0, targetIndex), 0, id)
+  const siblingIds = sortByOrder(siblings).map((sibling) => sibling.id)
+  const orderedIds = moveId(siblingIds, id, targetIndex)
   const sortOrderById = new Map(
     orderedIds.map((siblingId, index) => [siblingId, index]),
   )

@@ -111,3 +111,14 @@ test("a swipe beside the handle scrolls the list", async ({ page }) => {
 
   await expect(getHandle(page, "12 cards")).not.toBeInViewport()
 })
+
+test("a new category is scrolled into view", async ({ page }) => {
+  await openPreview(page, { board: "large" })
+  await openEditMode(page)
+  await getButton(page, "Add category").tap()
+
+  await page.getByRole("textbox", { name: "Name" }).fill("Animals")
+  await getButton(page, "Save").tap()
+
+  await expect(getHandle(page, "Animals")).toBeInViewport()
+})

@@ -15,13 +15,13 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }))
 
-// useScrollViewOffset warns without a native scroll view.
+// useScrollOffset warns without a native scroll view.
 jest.mock("react-native-reanimated", () => {
   const reanimated = jest.requireActual("react-native-reanimated")
   return {
     ...reanimated,
     __esModule: true,
-    useScrollViewOffset: () => reanimated.useSharedValue(0),
+    useScrollOffset: () => reanimated.useSharedValue(0),
   }
 })
 

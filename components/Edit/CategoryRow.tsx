@@ -2,33 +2,32 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, StyleSheet, View } from "react-native"
 
-import DragOutline from "@/components/Edit/DragOutline"
 import ItemActions, {
   type ItemActionHandlers,
 } from "@/components/Edit/ItemActions"
+import {
+  MAX_ROW_FONT_SCALE,
+  ROW_NAME_FONT_SIZE,
+  ROW_THUMBNAIL_SIZE,
+  type CategoryRowLayout,
+} from "@/components/Edit/useCategoryRowLayout"
 import Icon from "@/components/Icon"
 import CategoryThumbnail from "@/components/Picture/CategoryThumbnail"
 import Text from "@/components/Text"
-import { useContentSize } from "@/components/useContentSize"
 import type { Category } from "@/domain/records"
 import { useCards } from "@/stores/recordsHooks"
 import { PRESSED_OPACITY, radii, spacing, useTheme } from "@/utils/theme"
-import { useFontScale } from "@/utils/typography"
-
-/** A row grows beyond this with a long name or a large font. */
-export const CATEGORY_ROW_HEIGHT = 76
-
-const MAX_FONT_SCALE = 1.5
-const MIN_WIDTH_FOR_THUMBNAIL = 340
 
 type Props = ItemActionHandlers & {
   category: Category
+  layout: CategoryRowLayout
   dragHandle: ReactNode
   onOpen(): void
 }
 
 export default function CategoryRow({
   category,
+  layout,
   dragHandle,
   onOpen,
   onEdit,
@@ -39,54 +38,51 @@ export default function CategoryRow({
   const cardCount = t("common.cardCount", {
     count: useCards(category.id).length,
   })
-  const hasThumbnail =
-    useContentSize().width / useFontScale(MAX_FONT_SCALE) >=
-    MIN_WIDTH_FOR_THUMBNAIL
 
   return (
-    <View>
-      <View
-        style={[
-          styles.row,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors.outlineVariant,
-          },
-        ]}
+    <View
+      style={[
+        styles.row,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.outlineVariant,
+        },
+      ]}
+    >
+      {dragHandle}
+      <Pressable
+        role="button"
+        aria-label={category.name}
+        accessibilityHint={cardCount}
+        onPress={onOpen}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
-        {dragHandle}
-        <Pressable
-          role="button"
-          aria-label={category.name}
-          accessibilityHint={cardCount}
-          onPress={onOpen}
-          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-        >
-          {hasThumbnail && <CategoryThumbnail category={category} size={56} />}
-          <View style={styles.text}>
+        {layout.hasThumbnail && (
+          <CategoryThumbnail category={category} size={ROW_THUMBNAIL_SIZE} />
+        )}
+        <View style={styles.text}>
+          <Text
+            isBold
+            size={ROW_NAME_FONT_SIZE}
+            numberOfLines={layout.nameLineCount}
+            maxFontScale={MAX_ROW_FONT_SCALE}
+          >
+            {category.name}
+          </Text>
+          <View style={styles.count}>
             <Text
-              isBold
-              size={20}
-              numberOfLines={2}
-              maxFontScale={MAX_FONT_SCALE}
+              size="caption"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              maxFontScale={MAX_ROW_FONT_SCALE}
             >
-              {category.name}
+              {cardCount}
             </Text>
-            <View style={styles.count}>
-              <Text
-                size="caption"
-                color="onSurfaceVariant"
-                maxFontScale={MAX_FONT_SCALE}
-              >
-                {cardCount}
-              </Text>
-              <Icon name="chevron-right" size={16} color="onSurfaceVariant" />
-            </View>
+            <Icon name="chevron-right" size={16} color="onSurfaceVariant" />
           </View>
-        </Pressable>
-        <ItemActions name={category.name} onEdit={onEdit} onDelete={onDelete} />
-      </View>
-      <DragOutline borderRadius={radii.panel} />
+        </View>
+      </Pressable>
+      <ItemActions name={category.name} onEdit={onEdit} onDelete={onDelete} />
     </View>
   )
 }
@@ -95,10 +91,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: CATEGORY_ROW_HEIGHT,
+    height: "100%",
     paddingRight: spacing.xs,
     borderWidth: 1.5,
-    borderRadius: radii.panel,
+    borderRadius: radii.tile,
   },
   summary: {
     flex: 1,
@@ -106,7 +102,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    paddingVertical: spacing.sm,
   },
   pressed: { opacity: PRESSED_OPACITY },
   text: { flex: 1 },

@@ -3,14 +3,11 @@ import { useTranslation } from "react-i18next"
 import { Pressable, StyleSheet, View } from "react-native"
 
 import CardBadge from "@/components/Edit/CardBadge"
-import DragOutline from "@/components/Edit/DragOutline"
 import ItemActions, {
   type ItemActionHandlers,
 } from "@/components/Edit/ItemActions"
-import NearViewport from "@/components/Edit/NearViewport"
 import StoredPicture from "@/components/Picture/StoredPicture"
 import CardFace from "@/components/Tile/CardFace"
-import { getTileRadius } from "@/components/Tile/tileFace"
 import type { Card } from "@/domain/records"
 import type { TileLayout } from "@/domain/tileLayout"
 import { useCategoryColorId } from "@/stores/recordsHooks"
@@ -63,13 +60,11 @@ export default function EditableCard({
             (card.isHidden || pressed) && styles.faded,
           ]}
         >
-          <NearViewport id={card.id}>
-            <StoredPicture
-              fileName={card.imageUri}
-              label={card.label}
-              size={layout.tileWidth * 0.75}
-            />
-          </NearViewport>
+          <StoredPicture
+            fileName={card.imageUri}
+            label={card.label}
+            size={layout.tileWidth * 0.75}
+          />
         </Pressable>
         <View style={styles.badges}>
           {card.isHidden && (
@@ -78,7 +73,6 @@ export default function EditableCard({
           {card.isQuick && <CardBadge icon="zap" label={t("edit.quick")} />}
         </View>
       </CardFace>
-      <DragOutline borderRadius={getTileRadius(layout.tileWidth)} />
     </View>
   )
 }

@@ -1,136 +1,136 @@
-import { useState, type ReactNode } from "react"
-import { StyleSheet } from "react-native"
-import Animated, { useAnimatedRef } from "react-native-reanimated"
-import Sortable from "react-native-sortables"
+import { useEffect, useRef, useState, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import Animated from "react-native-reanimated"
 
+import DraggableCell from "@/components/Edit/DraggableCell"
 import DragHandle from "@/components/Edit/DragHandle"
 import MoveDialog from "@/components/Edit/MoveDialog"
-import { NearViewportIdsContext } from "@/components/Edit/NearViewport"
-import { useItemWindow } from "@/components/Edit/useItemWindow"
-import { spacing, TRANSITION_MS } from "@/utils/theme"
+import { useGridDrag } from "@/components/Edit/useGridDrag"
+import { useContentSize } from "@/components/useContentSize"
+import { getContentHeight, getRowPitch } from "@/domain/dragGeometry"
+import type { Size } from "@/domain/geometry"
+import { moveId } from "@/domain/ordering"
+import { spacing } from "@/utils/theme"
 
 export const ITEM_GAP = spacing.md
 
-const DRAG_OPTIONS = {
-  customHandle: true,
-  // A touch on a handle is always a drag, however soon and quickly it moves.
-  dragActivationDelay: 0,
-  dragActivationFailOffset: Infinity,
-  activationAnimationDuration: TRANSITION_MS,
-  dropAnimationDuration: TRANSITION_MS,
-  activeItemScale: 1.02,
-  activeItemShadowOpacity: 0,
-  inactiveItemOpacity: 1,
-  enableActiveItemSnap: false,
-  overDrag: "vertical",
-  itemEntering: null,
-  itemExiting: null,
-  itemsLayoutTransitionMode: "reorder",
-} as const
+const OVERSCAN_ROW_COUNT = 2
 
 type Props<Item> = {
   items: readonly Item[]
   columnCount: number
-  minItemHeight: number
+  itemSize: Size
   getName(item: Item): string
-  /** Resolves with false when the new order could not be saved. */
-  onMove(item: Item, targetIndex: number): Promise<boolean>
+  onMove(item: Item, targetIndex: number): Promise<unknown>
   renderItem(item: Item, dragHandle: ReactNode): ReactNode
 }
 
+/** A grid of equal items that are reordered by their handles. Only the rows near the viewport are mounted. */
 export default function ReorderableGrid<Item extends { id: string }>({
   items,
   columnCount,
-  minItemHeight,
+  itemSize,
   getName,
   onMove,
   renderItem,
 }: Props<Item>): ReactNode {
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
-  const { mountedItems, nearViewportIds, handleScroll } = useItemWindow(
-    items,
-    columnCount,
-    minItemHeight + ITEM_GAP,
-  )
-  const [draggedIds, setDraggedIds] = useState<string[]>([])
-  const [failedMoveCount, setFailedMoveCount] = useState(0)
+  const screenHeight = useContentSize().height
+  const [viewportHeight, setViewportHeight] = useState(screenHeight)
+  const [firstVisibleRow, setFirstVisibleRow] = useState(0)
   const [dialogItemId, setDialogItemId] = useState<string | null>(null)
 
-  const dialogIndex = items.findIndex(({ id }) => id === dialogItemId)
-  const dialogItem = items[dialogIndex]
-
-  async function moveItem(item: Item, targetIndex: number): Promise<void> {
-    if (items[targetIndex] === item) return
-    const isSaved = await onMove(item, targetIndex)
-    if (!isSaved) setFailedMoveCount((count) => count + 1)
+  async function moveItem(itemId: string, targetIndex: number): Promise<void> {
+    const item = items.find(({ id }) => id === itemId)
+    if (item && items[targetIndex] !== item) await onMove(item, targetIndex)
   }
 
-  function handleDragEnd({
-    key,
-    toIndex,
-  }: {
-    key: string
-    toIndex: number
-  }): void {
-    const item = items.find(({ id }) => id === key)
-    if (item) void moveItem(item, toIndex)
-  }
+  const grid = { itemCount: items.length, columnCount, itemSize, gap: ITEM_GAP }
+  const { drag, dragControls, scrollViewRef } = useGridDrag(
+    grid,
+    viewportHeight,
+    moveItem,
+  )
+  const rowPitch = getRowPitch(grid)
+  const storedIds = items.map(({ id }) => id)
+  const displayedIds = drag
+    ? moveId(storedIds, drag.itemId, drag.targetIndex)
+    : storedIds
+  const startRow = Math.max(0, firstVisibleRow - OVERSCAN_ROW_COUNT)
+  const endRow =
+    firstVisibleRow + Math.floor(screenHeight / rowPitch) + OVERSCAN_ROW_COUNT
+  const mountedIds = new Set(
+    displayedIds.slice(startRow * columnCount, endRow * columnCount),
+  )
+  const dialogItem = items.find(({ id }) => id === dialogItemId)
 
-  function renderSortableItem({
-    item,
-    index,
-  }: {
-    item: Item
-    index: number
-  }): ReactNode {
-    return renderItem(
-      item,
-      <DragHandle
-        name={getName(item)}
-        icon={columnCount === 1 ? "menu" : "move"}
-        index={index}
-        itemCount={items.length}
-        onMove={(targetIndex) => void moveItem(item, targetIndex)}
-        onActivate={() => setDialogItemId(item.id)}
-      />,
+  // A new item goes last, where it would otherwise be out of view.
+  const previousIdsRef = useRef(storedIds)
+  function revealAppendedItem(): void {
+    const lastId = storedIds.at(-1)
+    if (lastId && !previousIdsRef.current.includes(lastId))
+      scrollViewRef.current?.scrollToEnd({ animated: false })
+    previousIdsRef.current = storedIds
+  }
+  useEffect(revealAppendedItem, [storedIds, scrollViewRef])
+
+  // Cells keep the stored order in the tree: moving the dragged view there would end its gesture.
+  function renderCell(item: Item, index: number): ReactNode {
+    const isDragSubject = item.id === drag?.itemId
+    if (!mountedIds.has(item.id) && !isDragSubject) return null
+    return (
+      <DraggableCell
+        key={item.id}
+        grid={grid}
+        index={displayedIds.indexOf(item.id)}
+        isDragged={isDragSubject && !drag.isDropped}
+        dragControls={dragControls}
+      >
+        {renderItem(
+          item,
+          <DragHandle
+            itemId={item.id}
+            name={getName(item)}
+            index={index}
+            grid={grid}
+            dragControls={dragControls}
+            onMove={(targetIndex) => void moveItem(item.id, targetIndex)}
+            onActivate={() => setDialogItemId(item.id)}
+          />,
+        )}
+      </DraggableCell>
     )
   }
 
   return (
-    <NearViewportIdsContext value={[...nearViewportIds, ...draggedIds]}>
+    <>
       <Animated.ScrollView
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
         scrollEventThrottle={16}
-        onScroll={handleScroll}
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+        onScroll={({ nativeEvent }) =>
+          setFirstVisibleRow(Math.floor(nativeEvent.contentOffset.y / rowPitch))
+        }
       >
-        <Sortable.Grid
-          // The grid keeps the order of a drop, so it is remounted when that order was not saved.
-          key={failedMoveCount}
-          {...DRAG_OPTIONS}
-          data={mountedItems}
-          columns={columnCount}
-          rowGap={ITEM_GAP}
-          columnGap={ITEM_GAP}
-          scrollableRef={scrollViewRef}
-          onDragStart={({ key }) => setDraggedIds([key])}
-          onDragEnd={handleDragEnd}
-          renderItem={renderSortableItem}
-        />
+        <View style={{ height: getContentHeight(grid) }}>
+          {items.map(renderCell)}
+        </View>
       </Animated.ScrollView>
       {dialogItem && (
         <MoveDialog
           name={getName(dialogItem)}
-          index={dialogIndex}
+          index={items.indexOf(dialogItem)}
           itemCount={items.length}
-          onMove={(targetIndex) => void moveItem(dialogItem, targetIndex)}
+          onMove={(targetIndex) => void moveItem(dialogItem.id, targetIndex)}
           onClose={() => setDialogItemId(null)}
         />
       )}
-    </NearViewportIdsContext>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 })
