@@ -26,6 +26,18 @@ export function resolveLocale(
   return { language, languageTag }
 }
 
+/** Labels are written in the device's language even where the menus fall back to another one. */
+export function resolveSpeechLanguageTag(
+  override: Language | null,
+  deviceLanguageTags: readonly string[],
+): string {
+  const deviceLanguageTag =
+    override === null ? deviceLanguageTags[0] : undefined
+  return (
+    deviceLanguageTag ?? resolveLocale(override, deviceLanguageTags).languageTag
+  )
+}
+
 function isLanguage(subtag: string): subtag is Language {
   return LANGUAGES.some((language) => language === subtag)
 }

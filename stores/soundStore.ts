@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand"
 
-import { resolveLocale } from "@/domain/languages"
+import { resolveSpeechLanguageTag } from "@/domain/languages"
 import type { Card } from "@/domain/records"
 import type { Settings } from "@/domain/settings"
 import { buildSoundSegments, type SoundSegment } from "@/domain/sound"
@@ -71,7 +71,7 @@ export function createSoundStore(
       }
 
       const { voiceId, speechRate: rate, language } = getSettings()
-      const { languageTag } = resolveLocale(language, deviceLanguageTags)
+      const languageTag = resolveSpeechLanguageTag(language, deviceLanguageTags)
       const outcome = await speech.speak(text, { voiceId, rate, languageTag })
       if (outcome !== "stopped")
         set({ isSpeechUnavailable: outcome === "failed" })
