@@ -1,4 +1,4 @@
-import type { CDPSession, Locator, Page } from "@playwright/test"
+import type { CDPSession, FileChooser, Locator, Page } from "@playwright/test"
 
 import type { Point } from "@/domain/geometry"
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings"
@@ -117,4 +117,17 @@ export async function slideTouch(
   await sendTouch(page, "touchStart", [start])
   await moveTouch(page, start, { x: start.x + offset.x, y: start.y + offset.y })
   await sendTouch(page, "touchEnd")
+}
+
+/** Taps the button named `buttonName` and answers the file chooser that it opens. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser["setFiles"]>[0],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    getButton(page, buttonName).tap(),
+  ])
+  await fileChooser.setFiles(files)
 }
