@@ -5,12 +5,7 @@ import { createBrowserImaging } from "@/dev/browserImaging"
 import { createBrowserKeyValueStore } from "@/dev/browserKeyValueStore"
 import { createBrowserPrinter } from "@/dev/browserPrinter"
 import { createBrowserSystem } from "@/dev/browserSystem"
-import {
-  enableSpaceActivation,
-  orderFocusByPosition,
-  overrideFontScale,
-  preventClickThrough,
-} from "@/dev/phoneEmulation"
+import { emulatePhone } from "@/dev/phoneEmulation"
 import { loadSeedBoard } from "@/dev/seedBoard"
 import type { Services } from "@/services/services"
 
@@ -25,10 +20,7 @@ export async function createBrowserServices(): Promise<Services> {
   const seedBoard = await loadSeedBoard(query)
   const boardStore = await createBrowserBoardStore(query, seedBoard)
   const { spokenTexts, ...audio } = createBrowserAudio(query)
-  overrideFontScale(Number(query.get("fontScale") ?? 1))
-  preventClickThrough()
-  orderFocusByPosition()
-  enableSpaceActivation()
+  emulatePhone(Number(query.get("fontScale") ?? 1))
   globalThis.preview = { spokenTexts, listImages: boardStore.listImages }
 
   return {

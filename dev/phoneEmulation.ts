@@ -1,7 +1,7 @@
 import { Dimensions } from "react-native"
 
 /** Simulates the system font size, which a browser always reports as 1. */
-export function overrideFontScale(fontScale: number): void {
+function overrideFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get
   Dimensions.get = (dimension) =>
     Object.assign(getDimensions(dimension), { fontScale })
@@ -14,7 +14,7 @@ export function overrideFontScale(fontScale: number): void {
  * A browser turns a touch into a click on whatever is under the finger when it lifts. On a phone a
  * touch belongs to the view that it began on, so it does nothing once another screen covers that view.
  */
-export function preventClickThrough(): void {
+function preventClickThrough(): void {
   document.addEventListener(
     "touchend",
     (event) => {
@@ -28,7 +28,7 @@ export function preventClickThrough(): void {
 }
 
 /** On a phone, Space activates any focused control. react-native-web limits it to buttons. */
-export function enableSpaceActivation(): void {
+function enableSpaceActivation(): void {
   document.addEventListener("keydown", (event) => {
     const { key, repeat, target } = event
     if (key !== " " || !(target instanceof HTMLElement)) return
@@ -45,7 +45,7 @@ export function enableSpaceActivation(): void {
  * A phone orders the focus by position; a browser by the document, whose order list recycling
  * shuffles. This sorts the absolutely positioned cells of each list before Tab is handled.
  */
-export function orderFocusByPosition(): void {
+function orderFocusByPosition(): void {
   document.addEventListener("keydown", ({ key }) => {
     if (key !== "Tab") return
     const cells = [
@@ -61,4 +61,35 @@ export function orderFocusByPosition(): void {
     // Unlike append, moveBefore keeps the focus.
     for (const cell of cells) cell.parentElement?.moveBefore(cell, null)
   })
+}
+
+/** On a phone a mounted image loads at once. expo-image makes a browser wait until it has been laid out. */
+function disableLazyImageLoading(): void {
+  HTMLImageElement.prototype.setAttribute = function (name, value) {
+    if (name !== "loading")
+      Element.prototype.setAttribute.call(this, name, value)
+  }
+}
+
+/**
+ * A Modal is a plain window on a phone, but an ARIA dialog in a browser, which needs a name. The
+ * dropdown library cannot pass one, so its list takes the name of its button.
+ */
+function labelDropdownDialogs(): void {
+  document.addEventListener("focusin", () => {
+    const dialog = document.querySelector("[aria-modal]:not([aria-label])")
+    if (dialog)
+      dialog.ariaLabel =
+        document.querySelector('[aria-expanded="true"]')?.ariaLabel ?? null
+  })
+}
+
+/** Removes the differences between a browser and a phone that the app would otherwise have to know. */
+export function emulatePhone(fontScale: number): void {
+  overrideFontScale(fontScale)
+  preventClickThrough()
+  enableSpaceActivation()
+  orderFocusByPosition()
+  disableLazyImageLoading()
+  labelDropdownDialogs()
 }

@@ -10,6 +10,9 @@ const GLYPH_WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[\u2600-\u{10FFFF}]/u, 1.1],
 ]
 const DEFAULT_GLYPH_WIDTH_EM = 0.58
+const ASCII_WIDTHS_EM = Array.from({ length: 128 }, (_, code) =>
+  getGlyphWidth(String.fromCharCode(code)),
+)
 
 export function getLineHeight(fontSize: number): number {
   return Math.round(fontSize * LINE_HEIGHT_EM)
@@ -17,10 +20,10 @@ export function getLineHeight(fontSize: number): number {
 
 /** Estimates the width of `text` on one line, so that a layout needs no measuring pass. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return (
-    Array.from(text).reduce((width, glyph) => width + getGlyphWidth(glyph), 0) *
-    fontSize
-  )
+  let widthEm = 0
+  for (const glyph of text)
+    widthEm += ASCII_WIDTHS_EM[glyph.charCodeAt(0)] ?? getGlyphWidth(glyph)
+  return widthEm * fontSize
 }
 
 function getGlyphWidth(glyph: string): number {

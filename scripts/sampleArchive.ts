@@ -1,7 +1,7 @@
 import { strToU8, zipSync, type Zippable } from "fflate"
 import sharp from "sharp"
 
-const CARDS_PER_BOARD = 20
+export const CARDS_PER_BOARD = 20
 
 function createSymbolSvg(seed: number): string {
   const color = `hsl(${(seed * 37) % 360},60%,55%)`

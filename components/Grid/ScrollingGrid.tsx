@@ -59,6 +59,8 @@ export default function ScrollingGrid<Item extends { id: string }>({
             timeMs: performance.now(),
           }
         }}
+        // Renders the first screen in one pass instead of two rows at a time.
+        overrideProps={{ initialDrawBatchSize: layout.rowCount + 1 }}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         // A grid that fits must not move under the finger.
         alwaysBounceVertical={false}

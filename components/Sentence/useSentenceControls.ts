@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react"
 import { useTranslation } from "react-i18next"
 import { useStore } from "zustand"
 
@@ -15,7 +16,9 @@ export function useSentenceControls(): SentenceControls {
   const { t } = useTranslation()
   const { recordsStore, sentenceStore, soundStore } = useAppContext()
   const speechOn = useSetting("speechOn")
-  const isEmpty = useStore(sentenceStore, ({ cardIds }) => cardIds.length === 0)
+  const isEmpty = useDeferredValue(
+    useStore(sentenceStore, ({ cardIds }) => cardIds.length === 0),
+  )
 
   function speakSentence(): void {
     const cards = getCardsByIds(
