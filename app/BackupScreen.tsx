@@ -13,13 +13,13 @@ import ScrollBody from "@/components/ScrollBody"
 import Section from "@/components/Settings/Section"
 import { useTransfer } from "@/stores/backup/transferStore"
 import { LIGHT_THEME } from "@/utils/theme"
-import { useLanguage } from "@/utils/useLanguage"
+import { useAppLanguage } from "@/utils/useAppLanguage"
 
 export default function BackupScreen({
   navigation,
 }: EditScreenProps<"Backup">): ReactNode {
   const { t } = useTranslation()
-  const language = useLanguage()
+  const language = useAppLanguage()
   const transfer = useTransfer()
   const { step, error, operation } = transfer
   useBackPressInterceptor("contents" in step, transfer.closeFile)
@@ -49,7 +49,7 @@ export default function BackupScreen({
             <LinkRow
               title={t("backup.restoreBackup")}
               description={t("backup.restoreHint")}
-              onPress={() => transfer.openFile("restore", language)}
+              onPress={() => transfer.pickArchive("restore", language)}
             />
           </Section>
           <Section icon="download" title={t("backup.importSection")}>

@@ -14,6 +14,7 @@ import ReorderableGrid, { ITEM_GAP } from "@/components/Edit/ReorderableGrid"
 import EditorScreen from "@/components/EditorScreen"
 import EmptyState from "@/components/EmptyState"
 import { useContentSize } from "@/components/useContentSize"
+import { useIsNarrowerThan } from "@/components/useIsNarrowerThan"
 import { computeTileLayout } from "@/domain/tileLayout"
 import { useEditState } from "@/stores/editStore"
 import { useCards, useCategory } from "@/stores/recordsHooks"
@@ -22,7 +23,8 @@ import { MAX_FIXED_FONT_SCALE, useFontScale } from "@/utils/typography"
 import { useDoubleTapFilter } from "@/utils/useDoubleTapFilter"
 
 const MIN_CELL_WIDTH = 150
-const PICTURE_ASPECT_RATIO = 0.74
+const MAX_TILE_TO_SCREEN_RATIO = 0.55
+const MIN_WIDTH_FOR_FULL_LABELS = 375
 
 export default function EditCardsScreen({
   navigation,
@@ -38,26 +40,27 @@ export default function EditCardsScreen({
     useEditState((state) => state.deleteCard),
   )
   const isFocused = useIsFocused()
-  const gridWidth = useContentSize().width - 2 * spacing.lg + ITEM_GAP
+  const { width, height } = useContentSize()
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_FULL_LABELS)
   const fontScale = useFontScale()
 
+  const cardCount = t("common.cardCount", { count: cards.length })
+  const gridWidth = width - 2 * spacing.lg + ITEM_GAP
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_CELL_WIDTH))
-  const { tileWidth, labelLayout } = computeTileLayout(
+  const squareTile = computeTileLayout(
     gridWidth / columnCount - ITEM_GAP,
     fontScale,
     cards.map((card) => card.label),
   )
-  const tileHeight =
-    Math.round(tileWidth * PICTURE_ASPECT_RATIO) +
-    (labelLayout?.bandHeight ?? 0) +
-    CARD_ACTIONS_HEIGHT
+  const tileHeight = Math.min(
+    squareTile.tileHeight + CARD_ACTIONS_HEIGHT,
+    height * MAX_TILE_TO_SCREEN_RATIO,
+  )
 
   return (
     <EditorScreen
       isFullWidth
-      overline={t("edit.cardsOverline", {
-        cardCount: t("common.cardCount", { count: cards.length }),
-      })}
+      overline={isNarrow ? cardCount : t("edit.cardsOverline", { cardCount })}
       title={category?.name ?? ""}
       onBack={navigation.goBack}
       primaryAction={{
@@ -72,14 +75,14 @@ export default function EditCardsScreen({
             <Button
               isLarge
               variant="tonal"
-              icon="layers"
+              icon={isNarrow ? undefined : "layers"}
               maxFontScale={MAX_FIXED_FONT_SCALE}
               label={t("edit.addSeveral")}
               onPress={() => navigation.navigate("AddSeveral", { categoryId })}
             />
             <Button
               isLarge
-              icon="plus"
+              icon={isNarrow ? undefined : "plus"}
               maxFontScale={MAX_FIXED_FONT_SCALE}
               label={t("edit.addCard")}
               onPress={() => navigation.navigate("CardForm", { categoryId })}
@@ -97,13 +100,13 @@ export default function EditCardsScreen({
         <ReorderableGrid
           items={cards}
           columnCount={columnCount}
-          itemSize={{ width: tileWidth, height: tileHeight }}
+          itemSize={{ width: squareTile.tileWidth, height: tileHeight }}
           getName={(card) => card.label}
           onMove={moveCard}
           renderItem={(card, dragHandle) => (
             <EditableCard
               card={card}
-              layout={{ tileWidth, tileHeight, labelLayout }}
+              layout={{ ...squareTile, tileHeight }}
               dragHandle={dragHandle}
               onEdit={() =>
                 navigation.navigate("CardForm", { categoryId, cardId: card.id })

@@ -16,6 +16,7 @@ import LoadStatusNotice from "@/components/Storage/LoadStatusNotice"
 import type { Category } from "@/domain/records"
 import { useEditState } from "@/stores/editStore"
 import { useCategories } from "@/stores/recordsHooks"
+import { MAX_FIXED_FONT_SCALE } from "@/utils/typography"
 
 export default function EditCategoriesScreen({
   navigation,
@@ -56,6 +57,7 @@ export default function EditCategoriesScreen({
             icon="plus"
             variant={isEmpty ? "tonal" : "primary"}
             label={t("edit.addCategory")}
+            maxFontScale={MAX_FIXED_FONT_SCALE}
             onPress={openNewCategoryForm}
           />
         </>

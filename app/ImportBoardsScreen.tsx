@@ -11,13 +11,13 @@ import EmptyState from "@/components/EmptyState"
 import ScrollBody from "@/components/ScrollBody"
 import { useTransfer } from "@/stores/backup/transferStore"
 import { MAX_FIXED_FONT_SCALE } from "@/utils/typography"
-import { useLanguage } from "@/utils/useLanguage"
+import { useAppLanguage } from "@/utils/useAppLanguage"
 
 export default function ImportBoardsScreen({
   navigation,
 }: EditScreenProps<"ImportBoards">): ReactNode {
   const { t } = useTranslation()
-  const language = useLanguage()
+  const language = useAppLanguage()
   const transfer = useTransfer()
   useBackPressInterceptor("contents" in transfer.step, transfer.closeFile)
 
@@ -36,7 +36,7 @@ export default function ImportBoardsScreen({
             maxFontScale={MAX_FIXED_FONT_SCALE}
             label={t("backup.import.chooseFile")}
             isBusy={transfer.operation === "open"}
-            onPress={() => transfer.openFile("import", language)}
+            onPress={() => transfer.pickArchive("import", language)}
           />
         }
       >

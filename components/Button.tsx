@@ -33,7 +33,7 @@ export const BUTTON_COLORS = {
   { background: ColorRole; foreground: ColorRole }
 >
 
-export type ButtonVariant = Exclude<keyof typeof BUTTON_COLORS, "disabled">
+type ButtonVariant = Exclude<keyof typeof BUTTON_COLORS, "disabled">
 
 type Props = {
   /** The visible text and the accessible name. */

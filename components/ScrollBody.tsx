@@ -10,13 +10,13 @@ export default function ScrollBody({
   children: ReactNode
 }): ReactNode {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={scrollBodyStyles.content}>
       {children}
     </ScrollView>
   )
 }
 
-const styles = StyleSheet.create({
+export const scrollBodyStyles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.md,

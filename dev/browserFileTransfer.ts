@@ -6,7 +6,7 @@ import type {
 } from "@/services/fileTransfer"
 
 /** Each Blob read or write is a round trip to the browser process, so both are buffered. */
-const BUFFER_LENGTH = 1024 * 1024
+const BLOB_CHUNK_BYTES = 1024 * 1024
 const DOWNLOAD_TIMEOUT_MS = 60_000
 
 function createPickedFile(file: File): PickedFile {
@@ -22,7 +22,7 @@ function createPickedFile(file: File): PickedFile {
       ) {
         const slice = file.slice(
           offset,
-          offset + Math.max(length, BUFFER_LENGTH),
+          offset + Math.max(length, BLOB_CHUNK_BYTES),
         )
         try {
           buffer = new Uint8Array(await slice.arrayBuffer())
@@ -63,7 +63,7 @@ function createFile(fileName: string): OutgoingFile {
     appendBytes(bytes) {
       chunks.push(bytes as BlobPart)
       bufferedLength += bytes.length
-      if (bufferedLength < BUFFER_LENGTH) return
+      if (bufferedLength < BLOB_CHUNK_BYTES) return
       blobs.push(new Blob(chunks.splice(0)))
       bufferedLength = 0
     },

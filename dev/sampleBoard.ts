@@ -12,12 +12,16 @@ import { buildSvgText, type Icons } from "@/domain/symbols/symbolSvg"
 import { buildCard, buildCategory, buildRecords } from "@/test/builders"
 
 export async function createSampleBoard(): Promise<SeedBoard> {
-  return createBoard(await loadIcons(), SAMPLE_CATEGORIES, SAMPLE_CARD_FIELDS)
+  return buildSeedBoard(
+    await loadIcons(),
+    SAMPLE_CATEGORIES,
+    SAMPLE_CARD_FIELDS,
+  )
 }
 
 /** The sample board plus long and non-Latin text, a missing file, an empty category, a hidden card and quick cards. */
 export async function createEdgeCaseBoard(): Promise<SeedBoard> {
-  return createBoard(
+  return buildSeedBoard(
     await loadIcons(),
     [...SAMPLE_CATEGORIES, ...EDGE_CASE_CATEGORIES],
     EDGE_CASE_CARD_FIELDS,
@@ -32,7 +36,7 @@ export async function createSymbolBoard(): Promise<SeedBoard> {
   const entries = symbolIds
     .filter((_, index) => index % interval === 0)
     .map((symbolId, index) => [`Card ${index + 1}`, symbolId])
-  return createBoard(
+  return buildSeedBoard(
     icons,
     [
       {
@@ -51,7 +55,7 @@ async function loadIcons(): Promise<Icons> {
     .icons
 }
 
-function createBoard(
+function buildSeedBoard(
   icons: Icons,
   sampleCategories: SampleCategory[],
   fieldsByLabel: Record<string, Partial<Card>>,

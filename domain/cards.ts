@@ -8,7 +8,7 @@ export const MAX_QUICK_CARD_COUNT = 4
 
 export type LabelError = "labelBlank" | "labelTooLong"
 
-export type CardFields = Omit<Card, "sortOrder" | "createdAt" | "updatedAt">
+type CardFields = Omit<Card, "sortOrder" | "createdAt" | "updatedAt">
 
 export function validateLabel(label: string): LabelError | null {
   const length = countCharacters(label)

@@ -12,10 +12,7 @@ export const MAX_NAME_LENGTH = 40
 
 export type NameError = "nameBlank" | "nameTooLong" | "nameDuplicate"
 
-export type CategoryFields = Omit<
-  Category,
-  "sortOrder" | "createdAt" | "updatedAt"
->
+type CategoryFields = Omit<Category, "sortOrder" | "createdAt" | "updatedAt">
 
 /** Validates `name` against every category except the one with `ownId`. */
 export function validateCategoryName(

@@ -4,6 +4,9 @@ import { estimateTextWidth, getLineHeight } from "@/domain/textMetrics"
 const MIN_LABEL_FONT_SIZE = 32
 const LABEL_FONT_SIZES = [56, 48, 40]
 const MAX_LABEL_LINE_COUNT = 2
+const SHORT_PHRASE_FONT_SIZE = 24
+const LONG_PHRASE_FONT_SIZE = 18
+const MAX_SHORT_PHRASE_LENGTH = 60
 const MIN_PICTURE_SIZE = 140
 /** Word wrapping leaves part of each line unused. */
 const LINE_FILL_RATIO = 0.85
@@ -20,7 +23,14 @@ type DisplayConstraints = {
   phraseFontSize: number
 }
 
-export type DisplayLayout = { pictureSize: number; labelFontSize: number }
+type DisplayLayout = { pictureSize: number; labelFontSize: number }
+
+/** A long phrase is set smaller, so that it leaves room for the picture. */
+export function getPhraseFontSize(phrase: string): number {
+  return phrase.length > MAX_SHORT_PHRASE_LENGTH
+    ? LONG_PHRASE_FONT_SIZE
+    : SHORT_PHRASE_FONT_SIZE
+}
 
 /** Returns the largest picture and label that fit Card display. */
 export function computeDisplayLayout({

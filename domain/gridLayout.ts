@@ -1,14 +1,15 @@
 import type { Size } from "@/domain/geometry"
 import { computeTileLayout, type TileLayout } from "@/domain/tileLayout"
 
-export const MIN_TILE_SIZE = 64
+const MIN_TILE_SIZE = 64
 
 /** Below this cell width the margins give way to the labels. */
 const MIN_CELL_WIDTH_FOR_FULL_MARGINS = 112
 /** Leaves the top of the next row visible, which shows that the grid scrolls. */
 const MAX_ROW_TO_VIEWPORT_RATIO = 0.86
 /** A page may flatten its tiles by this much to hold one more row. */
-const MIN_PAGED_ROW_RATIO = 0.8
+const MIN_PAGED_ROW_RATIO = 0.75
+const VIEWPORT_HEIGHT_PER_FONT_SCALE = 160
 
 export type GridLayout = TileLayout & {
   columnCount: number
@@ -45,8 +46,10 @@ export function computeGridLayout({
     (viewport.width - 2 * margin + gap) / columnCount - gap,
   )
   // In a low viewport a scaled label would leave no room for the picture.
-  const labelScale =
-    viewport.height < 2 * MIN_TILE_SIZE * fontScale ? 1 : fontScale
+  const labelScale = Math.min(
+    fontScale,
+    viewport.height / VIEWPORT_HEIGHT_PER_FONT_SCALE,
+  )
   const squareTile = computeTileLayout(tileWidth, labelScale, labels)
 
   const fullRowHeight = squareTile.tileHeight + gap

@@ -28,7 +28,7 @@ export type StripLayout = {
   slotSize: number
 }
 
-export type BoardHeaderLayout = { height: number; strip: StripLayout | null }
+type BoardHeaderLayout = { height: number; strip: StripLayout | null }
 
 /** The result does not depend on the sentence, so the cards below never move as it grows. */
 export function computeBoardHeaderLayout(

@@ -1,6 +1,6 @@
-export type MoveName = "moveEarlier" | "moveLater" | "moveFirst" | "moveLast"
+type MoveName = "moveEarlier" | "moveLater" | "moveFirst" | "moveLast"
 
-export type Move = { name: MoveName; targetIndex: number; isPossible: boolean }
+type Move = { name: MoveName; targetIndex: number; isPossible: boolean }
 
 /** Returns the reordering steps that need no drag, for the item at `index`. */
 export function listMoves(index: number, itemCount: number): Move[] {

@@ -1,4 +1,4 @@
-export type ScanState = {
+type ScanState = {
   rowIndex: number
   /** null while whole rows are highlighted. */
   itemIndex: number | null
@@ -6,7 +6,7 @@ export type ScanState = {
   passCount: number
 }
 
-export type ScanSelection = {
+type ScanSelection = {
   state: ScanState
   /** null when the selection entered a row. */
   selected: { rowIndex: number; itemIndex: number } | null

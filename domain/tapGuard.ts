@@ -1,6 +1,6 @@
 import { containsPoint, type Point, type Rectangle } from "@/domain/geometry"
 
-export const MAX_TAP_DISTANCE_DP = 10
+const MAX_TAP_DISTANCE_DP = 10
 
 /** One finger's position in page coordinates, with the platform's event time. */
 export type TouchSample = Point & { timestampMs: number }

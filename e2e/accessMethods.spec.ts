@@ -30,7 +30,7 @@ function getFocusedName(page) {
   return page.evaluate(() => document.activeElement.ariaLabel)
 }
 
-async function tabTo(page, name) {
+async function focusByTab(page, name) {
   for (
     let tabCount = 0;
     tabCount < MAX_TAB_COUNT && (await getFocusedName(page)) !== name;
@@ -42,7 +42,7 @@ async function tabTo(page, name) {
 }
 
 /** Steps the paused clock until `name` is highlighted, touches one fixed point, and repeats inside a row. */
-async function scanTo(page, name) {
+async function selectByScanning(page, name) {
   const highlights = page.getByTestId("scan-highlight")
   await page.clock.runFor(LOCKOUT_WAIT_MS)
   await expect(async () => {
@@ -53,7 +53,7 @@ async function scanTo(page, name) {
   }).toPass({ intervals: [0] })
   const isRowHighlighted = (await highlights.count()) > 1
   await page.touchscreen.tap(200, 700)
-  if (isRowHighlighted) await scanTo(page, name)
+  if (isRowHighlighted) await selectByScanning(page, name)
 }
 
 test("says a sentence across two categories by keyboard alone", async ({
@@ -62,7 +62,7 @@ test("says a sentence across two categories by keyboard alone", async ({
   await openPreview(page, { board: "sample", settings: { holdMs: 1000 } })
 
   for (const name of SENTENCE_STEPS) {
-    await tabTo(page, name)
+    await focusByTab(page, name)
     await page.keyboard.press("Enter")
     await page.waitForTimeout(LOCKOUT_WAIT_MS)
   }
@@ -77,7 +77,7 @@ test("says a sentence across two categories by scanning with touches at one poin
   await openPreview(page, { board: "sample", settings: { scanningOn: true } })
   await page.clock.pauseAt(Date.now() + 60_000)
 
-  for (const name of SENTENCE_STEPS) await scanTo(page, name)
+  for (const name of SENTENCE_STEPS) await selectByScanning(page, name)
 
   expect((await getSpokenTexts(page)).at(-1)).toMatch(EXPECTED_SENTENCE)
 })
@@ -154,7 +154,7 @@ test("holding the gear opens Edit mode while scanning", async ({ page }) => {
 test("Tab follows the layout through a long category", async ({ page }) => {
   await openPreview(page, { board: "large" })
   await tapControl(page, "60 cards")
-  await tabTo(page, "Card 1")
+  await focusByTab(page, "Card 1")
 
   for (let cardNumber = 2; cardNumber <= 30; cardNumber++) {
     await getButton(page, `Card ${cardNumber}`).waitFor()
@@ -165,10 +165,10 @@ test("Tab follows the layout through a long category", async ({ page }) => {
 
 test("a keyboard opens Edit mode", async ({ page }) => {
   await openPreview(page)
-  await tabTo(page, "Edit mode")
+  await focusByTab(page, "Edit mode")
 
   await page.keyboard.type("\n".repeat(5))
-  await tabTo(page, "Open")
+  await focusByTab(page, "Open")
   await page.keyboard.press("Enter")
 
   await expect(getButton(page, "Done")).toBeVisible()
@@ -177,10 +177,10 @@ test("a keyboard opens Edit mode", async ({ page }) => {
 test("focus returns to the button that opened a dialog", async ({ page }) => {
   await openPreview(page, { board: "sample" })
   await openEditMode(page)
-  await tabTo(page, "Delete Food")
+  await focusByTab(page, "Delete Food")
   await page.keyboard.press("Enter")
 
-  await tabTo(page, "Cancel")
+  await focusByTab(page, "Cancel")
   await page.keyboard.press("Enter")
 
   await expect(getButton(page, "Delete Food")).toBeFocused()

@@ -50,6 +50,9 @@ async function captureScene(
         await page.setViewportSize(VIEWPORTS[viewportName])
         for (const colorScheme of ["light", "dark"] as const) {
           await page.emulateMedia({ colorScheme })
+          await page.waitForFunction(() =>
+            [...document.images].every((image) => image.complete),
+          )
           await page.waitForTimeout(RENDER_DELAY_MS)
           await page.screenshot({
             path: `${OUTPUT_DIRECTORY}/${variantName}-${viewportName}-${colorScheme}/${sceneName}.png`,

@@ -11,8 +11,9 @@ const OUTPUT_DIRECTORY = "dist"
 const MAX_BYTECODE_BYTES = 4_500_000
 
 const DEV_SOURCE_PATTERN = /^\/(dev|test)\//
+/** The pictures, their keywords and their aliases. */
 const SYMBOL_DATA_PATTERN =
-  /\/node_modules\/(@iconify-json\/fluent-emoji-flat|emojibase-data)\//
+  /\/(fluent-emoji-flat\/|emojibase-data\/|symbolAliases\.json$)/
 const MODULE_START_PATTERN = /^(?=__d\(function)/m
 
 /** hermes-compiler has no build for Linux on Arm. */

@@ -9,7 +9,7 @@ import { createSyntheticPhoto } from "@/scripts/syntheticPhoto"
 
 const DISTINCT_PHOTO_COUNT = 200
 
-export type PreviewServer = { url: string; close(): void }
+type PreviewServer = { url: string; close(): void }
 
 /** Builds the static preview and serves it on a free loopback port, with a distinct JPEG for each card of `board=large`. */
 export async function startPreviewServer(): Promise<PreviewServer> {

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
-import { DOUBLE_TAP_TIMEOUT_MS } from "@/components/Form/useForm"
 import type { BoardRecords } from "@/domain/records"
 import { buildFoodRecords } from "@/test/builders"
 import type { FakeServices } from "@/test/fakeServices"
 import { advanceTime, openEditMode, pressButton } from "@/test/interactions"
 import { renderApp } from "@/test/renderApp"
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/utils/useDoubleTapFilter"
 
 /** Renders the app, opens Edit mode and presses each of `buttonNames`. */
 export async function openForm(

@@ -37,7 +37,7 @@ export function createTestDevice(
       })
   }
 
-  async function openFile(file: FakeFile, language: Language = "en") {
+  async function pickArchive(file: FakeFile, language: Language = "en") {
     services.fileTransfer.nextFile = file
     const pickedFile = await services.fileTransfer.pickFile()
     return inspectFile(
@@ -50,7 +50,7 @@ export function createTestDevice(
   return {
     ...services,
     abortController,
-    openFile,
+    pickArchive,
     async createBackup(): Promise<FakeFile> {
       const { categoryColors } = LIGHT_THEME
       const input = {
@@ -63,7 +63,7 @@ export function createTestDevice(
       return services.fileTransfer.sharedFiles.at(-1)
     },
     async restoreFile(file: FakeFile, skipsDamagedMedia = false) {
-      const { archive, backup } = await openFile(file)
+      const { archive, backup } = await pickArchive(file)
       return restoreBackup(
         recordsStore,
         { archive, backup, skipsDamagedMedia },
@@ -72,7 +72,7 @@ export function createTestDevice(
     },
     async importFile(file: FakeFile, language?: Language) {
       const { contents } = getReviewStep(
-        await openFile(file, language),
+        await pickArchive(file, language),
         "import",
       )
       const summary = await importCategories(

@@ -24,7 +24,7 @@ export type ColorRole =
   | "onInverseSurface"
   | "scrim"
 
-export type Theme = {
+type Theme = {
   isDark: boolean
   colors: Record<ColorRole, string>
   categoryColors: Record<ColorId, { fill: string; edge: string }>

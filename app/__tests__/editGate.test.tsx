@@ -21,7 +21,7 @@ import { renderApp } from "@/test/renderApp"
 
 const MINUTE_MS = 60_000
 
-async function stayInBackground(durationMs) {
+async function simulateBackgroundTime(durationMs) {
   await setAppState("background")
   jest.setSystemTime(Date.now() + durationMs)
   await setAppState("active")
@@ -112,7 +112,7 @@ describe("empty Home", () => {
     await openEditMode()
     await pressButton("Done")
 
-    await stayInBackground(1000)
+    await simulateBackgroundTime(1000)
 
     expect(queryButton("Create first category")).toBeNull()
   })
@@ -145,7 +145,7 @@ describe("leaving Edit mode", () => {
   ])(
     "after $minuteCount minutes in the background the screen is $heading",
     async ({ minuteCount, heading }) => {
-      await stayInBackground(minuteCount * MINUTE_MS)
+      await simulateBackgroundTime(minuteCount * MINUTE_MS)
 
       expect(getHeading(heading)).toBeOnTheScreen()
     },
@@ -154,7 +154,7 @@ describe("leaving Edit mode", () => {
   test("an open form outlasts any time in the background", async () => {
     await pressButton("Add card")
 
-    await stayInBackground(60 * MINUTE_MS)
+    await simulateBackgroundTime(60 * MINUTE_MS)
 
     expect(getHeading("New card")).toBeOnTheScreen()
   })

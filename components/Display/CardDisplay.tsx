@@ -11,7 +11,11 @@ import Screen from "@/components/Screen"
 import SpeechNotice from "@/components/SpeechNotice"
 import { useContentSize } from "@/components/useContentSize"
 import { useWakeLock } from "@/components/useWakeLock"
-import { computeDisplayLayout, DISPLAY_TEXT_GAP } from "@/domain/displayLayout"
+import {
+  computeDisplayLayout,
+  DISPLAY_TEXT_GAP,
+  getPhraseFontSize,
+} from "@/domain/displayLayout"
 import {
   HEADER_CONTROL_SIZE,
   HEADER_MARGIN,
@@ -25,7 +29,6 @@ import { spacing, useTheme } from "@/utils/theme"
 import { MAX_FIXED_FONT_SCALE, useFontScale } from "@/utils/typography"
 import { useIsForeground } from "@/utils/useIsForeground"
 
-const PHRASE_FONT_SIZE = 24
 const TIMEOUT_BAR_SPACE = 32
 const NOTICE_SPACE = 84
 
@@ -46,7 +49,8 @@ export default function CardDisplay({
   const isNoticeVisible = useSoundState((state) => state.isNoticeVisible)
   const dismissNotice = useSoundState((state) => state.dismissNotice)
   const isForeground = useIsForeground()
-  const phraseFontSize = PHRASE_FONT_SIZE * useFontScale(MAX_FIXED_FONT_SCALE)
+  const phraseFontSize =
+    getPhraseFontSize(card.phrase) * useFontScale(MAX_FIXED_FONT_SCALE)
   const [repeatCount, setRepeatCount] = useState(0)
   useWakeLock()
   useEffect(() => dismissNotice, [dismissNotice])

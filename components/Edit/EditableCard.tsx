@@ -9,7 +9,7 @@ import ItemActions, {
 import StoredPicture from "@/components/Picture/StoredPicture"
 import CardFace from "@/components/Tile/CardFace"
 import type { Card } from "@/domain/records"
-import type { TileLayout } from "@/domain/tileLayout"
+import { getPictureSize, type TileLayout } from "@/domain/tileLayout"
 import { useCategoryColorId } from "@/stores/recordsHooks"
 import { minTargetSizes, spacing, useTheme } from "@/utils/theme"
 
@@ -63,7 +63,10 @@ export default function EditableCard({
           <StoredPicture
             fileName={card.imageUri}
             label={card.label}
-            size={layout.tileWidth * 0.75}
+            size={getPictureSize({
+              ...layout,
+              tileHeight: layout.tileHeight - CARD_ACTIONS_HEIGHT,
+            })}
           />
         </Pressable>
         <View style={styles.badges}>

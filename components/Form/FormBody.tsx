@@ -7,8 +7,8 @@ import {
 
 import { ErrorScrollContext } from "@/components/Form/ErrorAnchor"
 import type { FormState } from "@/components/Form/useForm"
+import { scrollBodyStyles } from "@/components/ScrollBody"
 import { useContentSize } from "@/components/useContentSize"
-import { spacing } from "@/utils/theme"
 
 type Props = { form: FormState; children: ReactNode }
 
@@ -58,7 +58,10 @@ export default function FormBody({
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, status !== "editing" && styles.locked]}
+        style={[
+          scrollBodyStyles.content,
+          status !== "editing" && styles.locked,
+        ]}
       >
         <ErrorScrollContext value={{ scope, scrollToError }}>
           {children}
@@ -70,12 +73,5 @@ export default function FormBody({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
-  },
   locked: { pointerEvents: "none" },
 })

@@ -7,6 +7,7 @@ import type { PickerError } from "@/services/imagePicker"
 import type { ProcessingError } from "@/services/imageProcessor"
 import { useAppContext, useServices } from "@/stores/appContext"
 import type { BoardChange } from "@/stores/recordsStore"
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/utils/useDoubleTapFilter"
 
 /** A failure that is not the fault of a field's value. */
 export type FormError = {
@@ -35,9 +36,6 @@ export type Form<Draft extends FormDraft> = FormState & {
   updateDraft(update: Partial<Draft> | ((draft: Draft) => Draft)): void
   resetForm(blankDraft: Draft): void
 }
-
-/** A saved form stays for this long, or the second tap of a double tap would press Done beneath Save. */
-export const DOUBLE_TAP_TIMEOUT_MS = 400
 
 /**
  * Deletes each temporary file once `draft` stops referencing it. Unmounting deletes nothing:
@@ -90,6 +88,7 @@ export function useForm<Draft extends FormDraft>(
     }
 
     setStatus("saving")
+    // The form stays for this long, or the second tap of a double tap would press Done beneath Save.
     const doubleTapTimeout = new Promise((resolve) =>
       setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS),
     )

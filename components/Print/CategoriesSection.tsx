@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import CheckboxRow from "@/components/CheckboxRow"
 import CategoryThumbnail from "@/components/Picture/CategoryThumbnail"
 import Section from "@/components/Settings/Section"
-import { useIsNarrowerThan } from "@/components/Settings/useIsNarrowerThan"
+import { useIsNarrowerThan } from "@/components/useIsNarrowerThan"
 import type { CardGroup } from "@/domain/printLayout"
 
 type Props = {

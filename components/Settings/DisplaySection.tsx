@@ -7,7 +7,7 @@ import Row from "@/components/Row"
 import SegmentedControl from "@/components/SegmentedControl"
 import Section from "@/components/Settings/Section"
 import type { SectionProps } from "@/components/Settings/SettingsPage"
-import { useIsNarrowerThan } from "@/components/Settings/useIsNarrowerThan"
+import { useIsNarrowerThan } from "@/components/useIsNarrowerThan"
 import SwitchRow from "@/components/SwitchRow"
 import {
   DISPLAY_TIMEOUTS_S,

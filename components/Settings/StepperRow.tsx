@@ -9,7 +9,7 @@ import {
 
 import Button from "@/components/Button"
 import Row, { type RowProps } from "@/components/Row"
-import { useIsNarrowerThan } from "@/components/Settings/useIsNarrowerThan"
+import { useIsNarrowerThan } from "@/components/useIsNarrowerThan"
 import Text from "@/components/Text"
 import { addSteps, getStepIndex } from "@/domain/numberRange"
 import type { NumberRange } from "@/domain/settings"

@@ -10,7 +10,7 @@ import {
   type SymbolLoadState,
   type SymbolStore,
 } from "@/stores/symbolStore"
-import { useLanguage } from "@/utils/useLanguage"
+import { useAppLanguage } from "@/utils/useAppLanguage"
 
 // Kept beside AppContext and not in it, so that start-up evaluates no symbol code.
 const symbolStores = new WeakMap<AppContextValue, SymbolStore>()
@@ -34,7 +34,7 @@ export function useSymbolLoad(): {
   retryLoad(): void
 } {
   const store = getSymbolStore(useAppContext())
-  const language = useLanguage()
+  const language = useAppLanguage()
   const loadState = useStore(store, (state) => state.loadStates[language])
   const { loadLanguage } = store.getState()
   useEffect(() => void loadLanguage(language), [loadLanguage, language])

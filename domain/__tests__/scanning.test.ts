@@ -8,14 +8,14 @@ import {
 const ROWS = [["back"], ["apple", "juice"], ["cookie", "pizza"]]
 const ROW_LENGTHS = ROWS.map((row) => row.length)
 
-function advanceBy(state, stepCount) {
+function advanceSteps(state, stepCount) {
   return stepCount === 0
     ? state
-    : advanceBy(advanceScan(state, ROW_LENGTHS), stepCount - 1)
+    : advanceSteps(advanceScan(state, ROW_LENGTHS), stepCount - 1)
 }
 
 function enterSecondRow() {
-  return selectHighlighted(advanceBy(INITIAL_SCAN_STATE, 1), ROW_LENGTHS)
+  return selectHighlighted(advanceSteps(INITIAL_SCAN_STATE, 1), ROW_LENGTHS)
 }
 
 test.each([
@@ -26,7 +26,7 @@ test.each([
   "highlights the row $expected after $stepCount steps",
   ({ stepCount, expected }) => {
     expect(
-      getHighlightedItems(advanceBy(INITIAL_SCAN_STATE, stepCount), ROWS),
+      getHighlightedItems(advanceSteps(INITIAL_SCAN_STATE, stepCount), ROWS),
     ).toEqual(expected)
   },
 )
@@ -43,20 +43,23 @@ test.each([
   "highlights $expected $stepCount steps into a row",
   ({ stepCount, expected }) => {
     expect(
-      getHighlightedItems(advanceBy(enterSecondRow().state, stepCount), ROWS),
+      getHighlightedItems(
+        advanceSteps(enterSecondRow().state, stepCount),
+        ROWS,
+      ),
     ).toEqual(expected)
   },
 )
 
 test("returns to rows after two passes over the items", () => {
   expect(
-    getHighlightedItems(advanceBy(enterSecondRow().state, 4), ROWS),
+    getHighlightedItems(advanceSteps(enterSecondRow().state, 4), ROWS),
   ).toEqual(["apple", "juice"])
 })
 
 test("selects the highlighted item of an entered row", () => {
   const { selected } = selectHighlighted(
-    advanceBy(enterSecondRow().state, 1),
+    advanceSteps(enterSecondRow().state, 1),
     ROW_LENGTHS,
   )
 
@@ -77,7 +80,7 @@ test("selects the only item of a row without entering it", () => {
 })
 
 test("restarts when the highlighted row no longer exists", () => {
-  expect(advanceScan(advanceBy(INITIAL_SCAN_STATE, 2), [1])).toEqual(
+  expect(advanceScan(advanceSteps(INITIAL_SCAN_STATE, 2), [1])).toEqual(
     INITIAL_SCAN_STATE,
   )
 })

@@ -147,7 +147,7 @@ export const ALL_SCENES: Record<string, Scene> = {
   ),
   "card-form": createEditScene([
     ...NEW_CARD_STEPS,
-    fillField("forms.card.label", "Apple"),
+    fillField("forms.card.label", "Ball"),
     chooseFirstSuggestion,
   ]),
   "card-form-errors": createEditScene([...NEW_CARD_STEPS, "common.save"]),

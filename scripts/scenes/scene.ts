@@ -24,7 +24,7 @@ export type Step =
 /** One screen in one state, and the way there. The screenshots and the axe tests cover every scene. */
 export type Scene = { query?: PreviewQuery; steps?: Step[] }
 
-/** Longer than the time for which a screen ignores touches after a scroll or a save. */
+/** Longer than the time for which a grid ignores touches after a scroll. */
 const STEP_DELAY_MS = 250
 
 function createTranslate(language: Language): Translate {

@@ -41,7 +41,7 @@ export type TransferState = {
   startBackup(options: Pick<BackupInput, "locale" | "categoryColors">): void
   /** The share sheet does not report whether the file was saved, so the user can say that it was not. */
   revertBackupStatus(): void
-  openFile(purpose: FilePurpose, language: Language): void
+  pickArchive(purpose: FilePurpose, language: Language): void
   switchToRestore(): void
   startRestore(options: { skipsDamagedMedia: boolean }): void
   startImport(boards: readonly BoardSummary[]): void
@@ -120,7 +120,7 @@ function createTransferStore(
         saveBackupStatus(keyValueStore, step.previousStatus)
         set({ step: { name: "start" }, backupStatus: step.previousStatus })
       },
-      openFile(purpose, language) {
+      pickArchive(purpose, language) {
         void runOperation("open", async (task) => {
           pickedFile = await fileTransfer.pickFile()
           if (pickedFile === null) return { name: "start" }

@@ -13,6 +13,7 @@ const SURFACE_PAIRS = ["background", "surface", "surfaceContainer"].flatMap(
 )
 const COLOR_PAIRS = [
   ...SURFACE_PAIRS,
+  { foreground: "onImageBackground", background: "imageBackground" },
   ...Object.values(BUTTON_COLORS),
   ...Object.values(NOTICE_COLORS),
 ]

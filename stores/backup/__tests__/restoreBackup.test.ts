@@ -140,8 +140,8 @@ test("keeps the cover of a card whose id is replaced", async () => {
     board.buttons[1].id = board.ext_showsay_cover_button_id = "../pear"
   })
 
-  const { categories, cards } = (await createTestDevice().openFile(file)).backup
-    .records
+  const { categories, cards } = (await createTestDevice().pickArchive(file))
+    .backup.records
 
   expect(categories[0].coverCardId).toBe(cards[1].id)
 })
@@ -155,7 +155,7 @@ test("replaces an invalid setting with its default", async () => {
       }),
   )
 
-  const { backup } = await createTestDevice().openFile(file)
+  const { backup } = await createTestDevice().pickArchive(file)
 
   expect(backup.records.settings).toMatchObject({ theme: "dark", holdMs: 0 })
 })
@@ -206,7 +206,7 @@ test.each([
 ])(
   "refuses a backup with %s as %s",
   async (_, expectedRefusal, editEntries) => {
-    const { backup } = await createTestDevice().openFile(
+    const { backup } = await createTestDevice().pickArchive(
       await createEditedBackup(editEntries),
     )
 
