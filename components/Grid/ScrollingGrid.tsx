@@ -8,6 +8,7 @@ import { useAppContext } from "@/stores/appContext"
 
 /** A touch this soon after a scroll event stops the scroll and selects nothing. */
 const SCROLL_SETTLE_MS = 100
+const DRAW_DISTANCE_ROWS = 0.6
 const NO_POSITION_ANCHOR = { disabled: true }
 
 export default function ScrollingGrid<Item extends { id: string }>({
@@ -61,6 +62,8 @@ export default function ScrollingGrid<Item extends { id: string }>({
         }}
         // Renders the first screen in one pass instead of two rows at a time.
         overrideProps={{ initialDrawBatchSize: layout.rowCount + 1 }}
+        // More would decode off-screen photos while the visible ones are still loading.
+        drawDistance={(layout.tileHeight + layout.gap) * DRAW_DISTANCE_ROWS}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         // A grid that fits must not move under the finger.
         alwaysBounceVertical={false}
