@@ -11,10 +11,15 @@ const DISTINCT_PHOTO_COUNT = 200
 
 type PreviewServer = { url: string; close(): void }
 
-/** Builds the static preview and serves it on a free loopback port, with a distinct JPEG for each card of `board=large`. */
-export async function startPreviewServer(): Promise<PreviewServer> {
-  execSync("npm run build:preview", { stdio: ["ignore", "ignore", "inherit"] })
-  const serveFile = sirv("dev/dist", { maxAge: 3600 })
+/** Builds the Expo project in `projectDirectory` and serves it on a free loopback port, with a distinct JPEG for each card of `board=large`. */
+export async function startPreviewServer(
+  projectDirectory: string = "dev",
+): Promise<PreviewServer> {
+  execSync(`expo export ${projectDirectory} --platform web`, {
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: ["ignore", "ignore", "inherit"],
+  })
+  const serveFile = sirv(`${projectDirectory}/dist`, { maxAge: 3600 })
   const seedByCardId = new Map<string, number>()
   const photos: Promise<Buffer>[] = []
 
