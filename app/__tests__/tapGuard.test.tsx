@@ -63,6 +63,31 @@ test("a touch that the scroll view takes over selects nothing", async () => {
   expect(isCardDisplayOpen()).toBe(false)
 })
 
+test.each([
+  { delayMs: 50, expected: true },
+  { delayMs: 150, expected: false },
+])(
+  "the grid captures a touch $delayMs ms after a scroll: $expected",
+  async ({ delayMs, expected }) => {
+    await renderFoodBoard()
+    const size = { width: 390, height: 600 }
+    fireEvent.scroll(getButton("Apple"), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 20 },
+        contentSize: size,
+        layoutMeasurement: size,
+      },
+    })
+    await advanceTime(delayMs)
+
+    const isCaptured = screen
+      .getByTestId("scrolling-grid")
+      .props.onStartShouldSetResponderCapture()
+
+    expect(isCaptured).toBe(expected)
+  },
+)
+
 describe("feedback", () => {
   test("a tile shows its pressed state at touch-down", async () => {
     await renderFoodBoard()

@@ -41,6 +41,7 @@ export default function ScrollingGrid<Item extends { id: string }>({
 
   return (
     <View
+      testID="scrolling-grid"
       style={styles.viewport}
       onStartShouldSetResponderCapture={() =>
         performance.now() - scrollRef.current.timeMs < SCROLL_SETTLE_MS
