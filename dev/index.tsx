@@ -8,12 +8,10 @@ import AppRoot from "@/app/AppRoot"
 import { createBrowserServices } from "@/dev/browserServices"
 import type { Services } from "@/services/services"
 
-const servicesPromise =
-  Platform.OS === "web"
-    ? createBrowserServices()
-    : import("@/dev/expoGoServices").then((module) =>
-        module.createExpoGoServices(),
-      )
+async function createDevServices(): Promise<Services> {
+  if (Platform.OS === "web") return createBrowserServices()
+  return (await import("@/dev/expoGoServices")).createExpoGoServices()
+}
 
 function DevApp(): ReactNode {
   const [services, setServices] = useState<Services | null>(null)
@@ -22,4 +20,6 @@ function DevApp(): ReactNode {
   return services && <AppRoot services={services} />
 }
 
+// This comes first because it evaluates `expo`, which installs the loader of dynamic imports.
 registerRootComponent(DevApp)
+const servicesPromise = createDevServices()
