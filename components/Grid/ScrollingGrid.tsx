@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { useEffect, useRef, type ReactNode } from "react"
+import { useEffect, useRef, useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 
 import GridCell, { type GridProps } from "@/components/Grid/GridCell"
@@ -8,7 +8,8 @@ import { useAppContext } from "@/stores/appContext"
 
 /** A touch this soon after a scroll event stops the scroll and selects nothing. */
 const SCROLL_SETTLE_MS = 100
-const DRAW_DISTANCE_ROWS = 0.6
+/** Off-screen rows wait this long after mount, so that the visible photos load first. */
+const OFFSCREEN_DELAY_MS = 400
 const NO_POSITION_ANCHOR = { disabled: true }
 
 export default function ScrollingGrid<Item extends { id: string }>({
@@ -19,6 +20,12 @@ export default function ScrollingGrid<Item extends { id: string }>({
   const { inputStore } = useAppContext()
   const listRef = useRef<FlashListRef<Item>>(null)
   const scrollRef = useRef({ offset: 0, timeMs: -Infinity })
+  const [offscreenRowCount, setOffscreenRowCount] = useState(0)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setOffscreenRowCount(1), OFFSCREEN_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
 
   // Keeps the scanning highlight in view.
   useEffect(
@@ -63,8 +70,7 @@ export default function ScrollingGrid<Item extends { id: string }>({
         }}
         // Renders the first screen in one pass instead of two rows at a time.
         overrideProps={{ initialDrawBatchSize: layout.rowCount + 1 }}
-        // More would decode off-screen photos while the visible ones are still loading.
-        drawDistance={(layout.tileHeight + layout.gap) * DRAW_DISTANCE_ROWS}
+        drawDistance={(layout.tileHeight + layout.gap) * offscreenRowCount}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         // A grid that fits must not move under the finger.
         alwaysBounceVertical={false}
