@@ -9,6 +9,7 @@ import {
   SafeAreaProvider,
 } from "react-native-safe-area-context"
 
+import CardDisplayLayer from "@/app/CardDisplayLayer"
 import LanguageProvider from "@/app/LanguageProvider"
 import RecoveryScreen from "@/app/RecoveryScreen"
 import RootNavigator from "@/app/RootNavigator"
@@ -67,7 +68,9 @@ function AppContent(): ReactNode {
         <RecoveryScreen onReturnHome={resetError} />
       )}
     >
-      <RootNavigator />
+      <CardDisplayLayer>
+        <RootNavigator />
+      </CardDisplayLayer>
     </ErrorBoundary>
   )
 }

@@ -48,17 +48,13 @@ export default function BoardScreen({
     onActivate: () => navigation.popTo("Home"),
   }
 
-  function showCard(cardId: string): void {
-    navigation.navigate("CardDisplay", { cardId })
-  }
-
   function createCardControl(card: Card): BoardControl | null {
     if (card.isHidden) return null
     return {
       id: card.id,
       label: card.label,
       startsLockout: true,
-      onActivate: () => selectCard(context, card, isQuiet ? null : showCard),
+      onActivate: () => selectCard(context, card, { isQuiet }),
     }
   }
 
@@ -74,7 +70,6 @@ export default function BoardScreen({
           stripLayout={headerLayout.strip}
           backControl={backControl}
           sentenceControls={sentenceControls}
-          isFocused={isFocused}
         />
       }
       headerHeight={headerLayout.height}
@@ -90,7 +85,6 @@ export default function BoardScreen({
       )}
       emptyState={<EmptyState title={t("board.noCards")} />}
       isFocused={isFocused}
-      onShowCard={showCard}
     />
   )
 }

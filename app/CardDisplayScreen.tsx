@@ -1,31 +1,19 @@
 import type { ReactNode } from "react"
 
-import type { RootScreenProps } from "@/app/routes"
 import { useBackPressInterceptor } from "@/app/useBackPressInterceptor"
 import CardDisplay from "@/components/Display/CardDisplay"
+import type { Card } from "@/domain/records"
 import { useAppContext } from "@/stores/appContext"
-import { useCard } from "@/stores/recordsHooks"
 import { isLockoutActive } from "@/stores/selection"
 
-export default function CardDisplayScreen({
-  navigation,
-  route,
-}: RootScreenProps<"CardDisplay">): ReactNode {
-  const context = useAppContext()
-  const card = useCard(route.params.cardId)
+type Props = { card: Card; onClose(): void }
 
-  // The timeout and a tap on Close can coincide; only the first may pop a screen.
-  function closeDisplay(): void {
-    if (navigation.isFocused()) navigation.goBack()
-  }
+export default function CardDisplayScreen({ card, onClose }: Props): ReactNode {
+  const context = useAppContext()
 
   useBackPressInterceptor(true, () => {
-    if (!isLockoutActive(context)) closeDisplay()
+    if (!isLockoutActive(context)) onClose()
   })
 
-  if (!card)
-    throw new Error(
-      `CardDisplay was opened with unknown cardId "${route.params.cardId}"`,
-    )
-  return <CardDisplay card={card} onClose={closeDisplay} />
+  return <CardDisplay card={card} onClose={onClose} />
 }

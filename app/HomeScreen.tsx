@@ -6,11 +6,11 @@ import { useBackPressInterceptor } from "@/app/useBackPressInterceptor"
 import GridScreen from "@/components/Grid/GridScreen"
 import EmptyHome from "@/components/Home/EmptyHome"
 import HomeHeader from "@/components/Home/HomeHeader"
+import SpeechRecovery from "@/components/Home/SpeechRecovery"
 import CategoryTile from "@/components/Tile/CategoryTile"
 import { PLAIN_HEADER_HEIGHT } from "@/domain/headerLayout"
 import { useAppContext } from "@/stores/appContext"
 import { useCategories } from "@/stores/recordsHooks"
-import { useSpeechRecovery } from "@/stores/soundHooks"
 import { useAppStateListener } from "@/utils/useAppStateListener"
 
 export default function HomeScreen({
@@ -20,7 +20,6 @@ export default function HomeScreen({
   const categories = useCategories()
   const isFocused = useIsFocused()
   useBackPressInterceptor(isFocused)
-  useSpeechRecovery(isFocused)
   useAppStateListener("background", () =>
     inputStore.setState({ hasPassedGate: false }),
   )
@@ -39,23 +38,25 @@ export default function HomeScreen({
   }
 
   return (
-    <GridScreen
-      header={<HomeHeader onOpenEditMode={openEditMode} />}
-      headerHeight={PLAIN_HEADER_HEIGHT}
-      items={categories}
-      getLabel={(category) => category.name}
-      getControl={({ id, name }) => ({
-        id,
-        label: name,
-        startsLockout: true,
-        onActivate: () => navigation.navigate("Board", { categoryId: id }),
-      })}
-      renderTile={(category, control, layout) => (
-        <CategoryTile category={category} control={control} layout={layout} />
-      )}
-      emptyState={<EmptyHome onCreateCategory={openCategoryForm} />}
-      isFocused={isFocused}
-      onShowCard={(cardId) => navigation.navigate("CardDisplay", { cardId })}
-    />
+    <>
+      <GridScreen
+        header={<HomeHeader onOpenEditMode={openEditMode} />}
+        headerHeight={PLAIN_HEADER_HEIGHT}
+        items={categories}
+        getLabel={(category) => category.name}
+        getControl={({ id, name }) => ({
+          id,
+          label: name,
+          startsLockout: true,
+          onActivate: () => navigation.navigate("Board", { categoryId: id }),
+        })}
+        renderTile={(category, control, layout) => (
+          <CategoryTile category={category} control={control} layout={layout} />
+        )}
+        emptyState={<EmptyHome onCreateCategory={openCategoryForm} />}
+        isFocused={isFocused}
+      />
+      {isFocused && <SpeechRecovery />}
+    </>
   )
 }

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { useState, type ReactNode } from "react"
 
 import BoardScreen from "@/app/BoardScreen"
-import CardDisplayScreen from "@/app/CardDisplayScreen"
 import EditModeScreen from "@/app/EditModeScreen"
 import HomeScreen from "@/app/HomeScreen"
 import { getInitialNavigationState } from "@/app/initialNavigationState"
@@ -32,7 +31,6 @@ export default function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
-        <Stack.Screen name="CardDisplay" component={CardDisplayScreen} />
         <Stack.Screen name="EditMode" component={EditModeScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,7 +6,6 @@ import type { CardBatchDraft, CardDraft, CategoryDraft } from "@/domain/drafts"
 export type RootRoutes = {
   Home: undefined
   Board: { categoryId: string }
-  CardDisplay: { cardId: string }
   EditMode: NavigatorScreenParams<EditRoutes> | undefined
 }
 

@@ -20,7 +20,7 @@ function preventClickThrough(): void {
     (event) => {
       const isCovered =
         event.target instanceof Element &&
-        !event.target.checkVisibility({ visibilityProperty: true })
+        event.target.closest('[aria-hidden="true"] main') !== null
       if (isCovered && event.cancelable) event.preventDefault()
     },
     { passive: false },

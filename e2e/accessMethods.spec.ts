@@ -185,3 +185,18 @@ test("focus returns to the button that opened a dialog", async ({ page }) => {
 
   await expect(getButton(page, "Delete Food")).toBeFocused()
 })
+
+test("Tab reaches no control under Card display", async ({ page }) => {
+  await openPreview(page, { board: "sample" })
+  await tapControl(page, "Food")
+  await tapControl(page, "Apple")
+
+  const focusedNames = new Set()
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
+    await page.keyboard.press("Tab")
+    focusedNames.add(await getFocusedName(page))
+  }
+
+  focusedNames.delete(null)
+  expect(focusedNames).toEqual(new Set(["Close", "Say Apple again"]))
+})

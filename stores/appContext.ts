@@ -1,6 +1,7 @@
 import { createContext, use } from "react"
 
 import type { Services } from "@/services/services"
+import { createDisplayStore, type DisplayStore } from "@/stores/displayStore"
 import { createInputStore, type InputStore } from "@/stores/inputStore"
 import { createRecordsStore, type RecordsStore } from "@/stores/recordsStore"
 import { createSentenceStore, type SentenceStore } from "@/stores/sentenceStore"
@@ -11,6 +12,7 @@ export type AppContextValue = {
   recordsStore: RecordsStore
   sentenceStore: SentenceStore
   soundStore: SoundStore
+  displayStore: DisplayStore
   inputStore: InputStore
 }
 
@@ -24,6 +26,7 @@ export function createAppContextValue(services: Services): AppContextValue {
     recordsStore,
     sentenceStore: createSentenceStore(recordsStore),
     soundStore: createSoundStore(services, recordsStore),
+    displayStore: createDisplayStore(),
     inputStore: createInputStore(),
   }
 }

@@ -42,15 +42,15 @@ export function activateControl(
   }))
 }
 
-/** Speaks `card`, adds it to the sentence and shows it. Without `showCard` it is only added. */
+/** Speaks `card`, shows it and adds it to the sentence. With `isQuiet` it is only added. */
 export function selectCard(
-  { soundStore, sentenceStore }: AppContextValue,
+  { soundStore, displayStore, sentenceStore }: AppContextValue,
   card: Card,
-  showCard: ((cardId: string) => void) | null,
+  { isQuiet }: { isQuiet: boolean },
 ): void {
-  if (showCard) {
+  if (!isQuiet) {
     soundStore.getState().playCards([card])
-    showCard(card.id)
+    displayStore.getState().showCard(card.id)
   }
   sentenceStore.getState().addCard(card.id)
 }

@@ -1,4 +1,7 @@
-import { fireEvent } from "@testing-library/react-native"
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+} from "@testing-library/react-native"
 
 import {
   getHeading,
@@ -70,4 +73,28 @@ test("a touch does not move the focus", async () => {
   await tapControl("Juice")
 
   expect(system.moveFocus).not.toHaveBeenCalled()
+})
+
+describe("under Card display", () => {
+  let coveredTile
+
+  beforeEach(async () => {
+    await renderFoodBoard()
+    coveredTile = getButton("Cookie")
+    await tapControl("Juice")
+  })
+
+  test("a screen reader cannot reach a tile", () => {
+    expect(isHiddenFromAccessibility(coveredTile)).toBe(true)
+  })
+
+  test("a keyboard cannot reach a tile", () => {
+    expect(coveredTile).toHaveProp("focusable", false)
+  })
+
+  test("a tile becomes focusable again after Close", async () => {
+    await tapControl("Close")
+
+    expect(coveredTile).toHaveProp("focusable", true)
+  })
 })

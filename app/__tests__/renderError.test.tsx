@@ -1,19 +1,18 @@
 import { screen } from "@testing-library/react-native"
 
-import { buildFoodRecords } from "@/test/builders"
+import { renderFoodBoard } from "@/test/boardQueries"
 import { getButton, pressButton, tapControl } from "@/test/interactions"
-import { renderApp } from "@/test/renderApp"
 
 beforeEach(async () => {
   // React logs every error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => {})
-  const { boardStore } = await renderApp(buildFoodRecords())
-  // Home shows only the first card's picture, so the error is limited to the category's board.
+  const { boardStore } = await renderFoodBoard()
+  // Home shows only the first card's picture, so it still renders.
   boardStore.resolveImageUri = (fileName) => {
     if (fileName === "juice.jpg") throw new Error("Injected render error")
     return `memory://${fileName}`
   }
-  await tapControl("Food")
+  await tapControl("Juice")
 })
 
 afterEach(() => console.error.mockRestore())

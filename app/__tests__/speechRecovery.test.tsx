@@ -1,12 +1,13 @@
-import { buildFoodRecords } from "@/test/builders"
-import { openEditMode, pressButton } from "@/test/interactions"
+import { buildCard, buildFoodRecords } from "@/test/builders"
+import { openEditMode, pressButton, tapControl } from "@/test/interactions"
 import { setAppState } from "@/test/platformEvents"
 import { renderApp } from "@/test/renderApp"
 
 let speech
 
 beforeEach(async () => {
-  speech = (await renderApp(buildFoodRecords())).speech
+  const cards = [buildCard("Help", { isQuick: true })]
+  speech = (await renderApp(buildFoodRecords({ cards }))).speech
   jest.spyOn(speech, "recoverEngine")
 })
 
@@ -28,6 +29,16 @@ test("recovery, which can reload the app, waits until Edit mode has closed", asy
   expect(speech.recoverEngine).not.toHaveBeenCalled()
 
   await pressButton("Done")
+
+  expect(speech.recoverEngine).toHaveBeenCalledTimes(1)
+})
+
+test("recovery waits until Card display has closed", async () => {
+  await tapControl("Help")
+  await loseEngineInBackground()
+  expect(speech.recoverEngine).not.toHaveBeenCalled()
+
+  await tapControl("Close")
 
   expect(speech.recoverEngine).toHaveBeenCalledTimes(1)
 })

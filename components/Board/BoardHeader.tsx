@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 
 import HeaderSpeechNotice from "@/components/Board/HeaderSpeechNotice"
+import UnlessDisplayOpen from "@/components/Display/UnlessDisplayOpen"
 import GuardedButton from "@/components/Guard/GuardedButton"
 import { headerStyles } from "@/components/headerStyles"
 import CategoryThumbnail from "@/components/Picture/CategoryThumbnail"
@@ -31,7 +32,6 @@ type Props = {
   stripLayout: StripLayout | null
   backControl: BoardControl
   sentenceControls: SentenceControls
-  isFocused: boolean
 }
 
 export default function BoardHeader({
@@ -39,7 +39,6 @@ export default function BoardHeader({
   stripLayout,
   backControl,
   sentenceControls,
-  isFocused,
 }: Props): ReactNode {
   const titleWidth = useContentSize().width - TITLE_SIDE_SPACE
   const isNoticeVisible = useSoundState((state) => state.isNoticeVisible)
@@ -80,7 +79,11 @@ export default function BoardHeader({
         <View style={styles.thumbnail}>
           <CategoryThumbnail category={category} size={THUMBNAIL_SIZE} />
         </View>
-        {isFocused && isNoticeVisible && <HeaderSpeechNotice />}
+        {isNoticeVisible && (
+          <UnlessDisplayOpen>
+            <HeaderSpeechNotice />
+          </UnlessDisplayOpen>
+        )}
       </View>
       {!stripLayout?.isInline && strip}
     </View>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
+import UnlessDisplayOpen from "@/components/Display/UnlessDisplayOpen"
 import PageButtons, { PAGE_BUTTONS_HEIGHT } from "@/components/Grid/PageButtons"
 import PagedGrid from "@/components/Grid/PagedGrid"
 import QuickBar, { QUICK_BAR_HEIGHT } from "@/components/Grid/QuickBar"
@@ -29,9 +30,8 @@ type Props<Item> = {
   getControl(item: Item): BoardControl | null
   renderTile(item: Item, control: BoardControl, layout: GridLayout): ReactNode
   emptyState: ReactNode
-  /** False while another screen covers this one. */
+  /** False while another route covers this one. */
   isFocused: boolean
-  onShowCard(cardId: string): void
 }
 
 const FOOTER_GAP = spacing.sm
@@ -49,7 +49,6 @@ export default function GridScreen<Item extends { id: string }>({
   renderTile,
   emptyState,
   isFocused,
-  onShowCard,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation()
   const context = useAppContext()
@@ -104,7 +103,7 @@ export default function GridScreen<Item extends { id: string }>({
       id: `quick:${card.id}`,
       label: card.label,
       startsLockout: true,
-      onActivate: () => selectCard(context, card, onShowCard),
+      onActivate: () => selectCard(context, card, { isQuiet: false }),
     }
   }
 
@@ -148,16 +147,18 @@ export default function GridScreen<Item extends { id: string }>({
         </View>
       )}
       {scanningOn && isFocused && (
-        <Scanner
-          controlRows={[
-            ...headerControlRows,
-            ...chunkArray(pageItems, gridColumns).map((row) =>
-              row.map(getControl).filter((control) => control !== null),
-            ),
-            [previousControl, nextControl],
-            quickCards.map(createQuickControl),
-          ]}
-        />
+        <UnlessDisplayOpen>
+          <Scanner
+            controlRows={[
+              ...headerControlRows,
+              ...chunkArray(pageItems, gridColumns).map((row) =>
+                row.map(getControl).filter((control) => control !== null),
+              ),
+              [previousControl, nextControl],
+              quickCards.map(createQuickControl),
+            ]}
+          />
+        </UnlessDisplayOpen>
       )}
     </Screen>
   )

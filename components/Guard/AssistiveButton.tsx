@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react"
+import { createContext, use, type ReactNode, type Ref } from "react"
 import { View, type ViewProps } from "react-native"
 
 declare module "react-native" {
@@ -7,6 +7,9 @@ declare module "react-native" {
     onClick?(event: { nativeEvent: { pointerType?: string } }): void
   }
 }
+
+/** False under Card display. `aria-hidden` keeps a screen reader off covered controls, but not a keyboard. */
+export const FocusableContext = createContext(true)
 
 type Props = ViewProps & { onActivate(): void; ref?: Ref<View> }
 
@@ -18,11 +21,13 @@ export default function AssistiveButton({
   onActivate,
   ...viewProps
 }: Props): ReactNode {
+  const isFocusable = use(FocusableContext)
+
   return (
     <View
       {...viewProps}
       accessible
-      focusable
+      focusable={isFocusable}
       role="button"
       onAccessibilityTap={onActivate}
       onClick={({ nativeEvent }) => {
