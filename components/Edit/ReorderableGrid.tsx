@@ -2,9 +2,8 @@ import { useEffect, useRef, useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import Animated from "react-native-reanimated"
 
-import DraggableCell from "@/components/Edit/DraggableCell"
-import DragHandle from "@/components/Edit/DragHandle"
 import MoveDialog from "@/components/Edit/MoveDialog"
+import ReorderableItem from "@/components/Edit/ReorderableItem"
 import { useGridDrag } from "@/components/Edit/useGridDrag"
 import { useContentSize } from "@/components/useContentSize"
 import { getContentHeight, getRowPitch } from "@/domain/dragGeometry"
@@ -78,26 +77,19 @@ export default function ReorderableGrid<Item extends { id: string }>({
     const isDragSubject = item.id === drag?.itemId
     if (!mountedIds.has(item.id) && !isDragSubject) return null
     return (
-      <DraggableCell
+      <ReorderableItem
         key={item.id}
-        grid={grid}
-        index={displayedIds.indexOf(item.id)}
+        item={item}
+        name={getName(item)}
+        storedIndex={index}
+        displayedIndex={displayedIds.indexOf(item.id)}
         isDragged={isDragSubject && !drag.isDropped}
+        grid={grid}
         dragControls={dragControls}
-      >
-        {renderItem(
-          item,
-          <DragHandle
-            itemId={item.id}
-            name={getName(item)}
-            index={index}
-            grid={grid}
-            dragControls={dragControls}
-            onMove={(targetIndex) => void moveItem(item.id, targetIndex)}
-            onActivate={() => setDialogItemId(item.id)}
-          />,
-        )}
-      </DraggableCell>
+        renderItem={renderItem}
+        onMove={moveItem}
+        onActivateHandle={setDialogItemId}
+      />
     )
   }
 
