@@ -9,7 +9,12 @@ const MIN_CELL_WIDTH_FOR_FULL_MARGINS = 112
 const MAX_ROW_TO_VIEWPORT_RATIO = 0.86
 /** A page may flatten its tiles by this much to hold one more row. */
 const MIN_PAGED_ROW_RATIO = 0.75
+/** On a tablet a row of this height is large enough, however wide its tiles are. */
+const SUFFICIENT_ROW_HEIGHT = 260
 const VIEWPORT_HEIGHT_PER_FONT_SCALE = 160
+/** Labels grow with tiles that are larger than this, up to MAX_TILE_FONT_SCALE. */
+const TILE_SIZE_PER_FONT_SCALE = 260
+const MAX_TILE_FONT_SCALE = 1.5
 
 export type GridLayout = TileLayout & {
   columnCount: number
@@ -45,18 +50,24 @@ export function computeGridLayout({
   const tileWidth = Math.floor(
     (viewport.width - 2 * margin + gap) / columnCount - gap,
   )
+  const tileScale = Math.min(
+    Math.min(tileWidth, viewport.height * MAX_ROW_TO_VIEWPORT_RATIO) /
+      TILE_SIZE_PER_FONT_SCALE,
+    MAX_TILE_FONT_SCALE,
+  )
   // In a low viewport a scaled label would leave no room for the picture.
   const labelScale = Math.min(
-    fontScale,
+    Math.max(fontScale, tileScale),
     viewport.height / VIEWPORT_HEIGHT_PER_FONT_SCALE,
   )
   const squareTile = computeTileLayout(tileWidth, labelScale, labels)
 
   const fullRowHeight = squareTile.tileHeight + gap
-  const rowCount = Math.max(
-    1,
-    Math.floor(viewport.height / (fullRowHeight * MIN_PAGED_ROW_RATIO)),
+  const minRowHeight = Math.min(
+    fullRowHeight * MIN_PAGED_ROW_RATIO,
+    SUFFICIENT_ROW_HEIGHT,
   )
+  const rowCount = Math.max(1, Math.floor(viewport.height / minRowHeight))
   const maxRowHeight = isPaged
     ? viewport.height / rowCount
     : viewport.height * MAX_ROW_TO_VIEWPORT_RATIO

@@ -23,7 +23,7 @@ function assertForAllGrids(predicate) {
   )
 }
 
-function computePhoneGrid(overrides = {}) {
+function computeGrid(overrides = {}) {
   return computeGridLayout({
     viewport: { width: 390, height: 600 },
     columnCount: 2,
@@ -72,20 +72,40 @@ describe("grid layout", () => {
     )
   })
 
+  describe("on a tablet", () => {
+    const viewport = { width: 1024, height: 550 }
+
+    test("a page flattens wide tiles instead of leaving half of it empty", () => {
+      const { rowCount } = computeGrid({
+        viewport,
+        columnCount: 3,
+        isPaged: true,
+      })
+
+      expect(rowCount).toBe(2)
+    })
+
+    test("large tiles have larger labels", () => {
+      expect(computeGrid({ viewport }).labelLayout.fontSize).toBeGreaterThan(
+        computeGrid().labelLayout.fontSize,
+      )
+    })
+  })
+
   test("one long label gives every tile a taller band", () => {
-    const layout = computePhoneGrid({
+    const layout = computeGrid({
       labels: ["Apple", "Peanut butter sandwich"],
     })
 
     expect(layout.labelLayout.bandHeight).toBeGreaterThan(
-      computePhoneGrid().labelLayout.bandHeight,
+      computeGrid().labelLayout.bandHeight,
     )
   })
 
   test("labels grow with the font scale", () => {
-    expect(
-      computePhoneGrid({ fontScale: 2 }).labelLayout.fontSize,
-    ).toBeGreaterThan(computePhoneGrid().labelLayout.fontSize)
+    expect(computeGrid({ fontScale: 2 }).labelLayout.fontSize).toBeGreaterThan(
+      computeGrid().labelLayout.fontSize,
+    )
   })
 })
 
