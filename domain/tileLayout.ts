@@ -24,6 +24,10 @@ export type TileLayout = {
   labelLayout: LabelLayout | null
 }
 
+export function getLabelLineWidth(tileWidth: number): number {
+  return tileWidth - 2 * (TILE_BORDER_WIDTH + LABEL_PADDING)
+}
+
 /** Returns the label size that all tiles of a grid share. The band has two lines if any of `labels` needs them. */
 function computeLabelLayout(
   tileWidth: number,
@@ -32,7 +36,7 @@ function computeLabelLayout(
 ): LabelLayout {
   const isCompact = tileWidth < MIN_WIDTH_FOR_FULL_LABEL
   const baseSize = isCompact ? MIN_LABEL_FONT_SIZE : LABEL_FONT_SIZE
-  const lineWidth = tileWidth - 2 * (TILE_BORDER_WIDTH + LABEL_PADDING)
+  const lineWidth = getLabelLineWidth(tileWidth)
   const fontSize = Math.max(
     baseSize,
     Math.floor(Math.min(baseSize * fontScale, lineWidth / MIN_LINE_WIDTH_EM)),

@@ -41,7 +41,12 @@ export default function CardFace({
     >
       <View style={styles.picture}>{children}</View>
       {labelLayout && (
-        <LabelBand label={label} layout={labelLayout} backgroundColor={fill} />
+        <LabelBand
+          label={label}
+          layout={labelLayout}
+          tileWidth={width}
+          backgroundColor={fill}
+        />
       )}
       {footer}
     </View>

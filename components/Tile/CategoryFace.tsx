@@ -51,7 +51,9 @@ export default function CategoryFace({
         >
           {children}
         </View>
-        {labelLayout && <LabelBand label={label} layout={labelLayout} />}
+        {labelLayout && (
+          <LabelBand label={label} layout={labelLayout} tileWidth={width} />
+        )}
       </View>
     </View>
   )

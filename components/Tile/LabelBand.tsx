@@ -1,16 +1,33 @@
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { Platform, StyleSheet, View } from "react-native"
 
 import Text from "@/components/Text"
-import { LABEL_PADDING, type LabelLayout } from "@/domain/tileLayout"
+import { hyphenateWideWords } from "@/domain/hyphenation"
+import {
+  getLabelLineWidth,
+  LABEL_PADDING,
+  type LabelLayout,
+} from "@/domain/tileLayout"
 
-type Props = { label: string; layout: LabelLayout; backgroundColor?: string }
+type Props = {
+  label: string
+  layout: LabelLayout
+  tileWidth: number
+  backgroundColor?: string
+}
 
 export default function LabelBand({
   label,
   layout,
+  tileWidth,
   backgroundColor,
 }: Props): ReactNode {
+  // Only Android's text layout hyphenates by itself.
+  const text =
+    Platform.OS === "android"
+      ? label
+      : hyphenateWideWords(label, layout.fontSize, getLabelLineWidth(tileWidth))
+
   return (
     <View
       style={[styles.band, { minHeight: layout.bandHeight, backgroundColor }]}
@@ -23,7 +40,7 @@ export default function LabelBand({
         numberOfLines={layout.maxLineCount}
         android_hyphenationFrequency="normal"
       >
-        {label}
+        {text}
       </Text>
     </View>
   )
