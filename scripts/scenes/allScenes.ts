@@ -1,3 +1,5 @@
+import fs from "node:fs"
+
 import type { Page } from "@playwright/test"
 
 import { chooseFiles, getButton } from "@/scripts/previewDriver"
@@ -57,14 +59,15 @@ async function chooseOwnBackup(
   page: Page,
   translate: Translate,
 ): Promise<void> {
-  const download = page.waitForEvent("download")
+  const pendingDownload = page.waitForEvent("download")
   await getButton(page, translate("backup.saveBackup")).tap()
   await page.getByText(translate("backup.shared.title")).waitFor()
-  await chooseFiles(
-    page,
-    translate("backup.restoreBackup"),
-    await (await download).path(),
-  )
+  const download = await pendingDownload
+  await chooseFiles(page, translate("backup.restoreBackup"), {
+    name: download.suggestedFilename(),
+    mimeType: "application/zip",
+    buffer: fs.readFileSync(await download.path()),
+  })
   await page.getByText(translate("backup.restore.question")).waitFor()
 }
 
